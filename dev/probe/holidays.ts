@@ -1,0 +1,2 @@
+/** The probe commands for holidays. */
+export const HOLIDAY_COMMANDS = {};

@@ -1,0 +1,2 @@
+/** The probe commands for lines. */
+export const LINE_COMMANDS = {};

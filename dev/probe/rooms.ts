@@ -1,0 +1,2 @@
+/** The probe commands for rooms. */
+export const ROOM_COMMANDS = {};

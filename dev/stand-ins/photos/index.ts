@@ -1,0 +1,6 @@
+/** The browser stand-ins for photos. */
+import type { PhotoPorts } from '@/lib/ports/photos';
+
+export function createPhotoStandIns(): PhotoPorts {
+  return {};
+}

@@ -1,0 +1,6 @@
+/** The browser stand-ins for language models. */
+import type { Summarizers } from '@/lib/ports/summarizers';
+
+export function createDevSummarizers(): Summarizers {
+  return {};
+}

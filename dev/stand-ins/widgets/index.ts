@@ -1,0 +1,6 @@
+/** The browser stand-ins for widgets. */
+import type { WidgetHost } from '@/lib/ports/widgets';
+
+export function createWidgetStandIn(): WidgetHost {
+  return {};
+}

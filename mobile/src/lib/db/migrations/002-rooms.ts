@@ -1,0 +1,2 @@
+/** View Together. */
+export const ROOMS_MIGRATION = `SELECT 1;`;

@@ -1,0 +1,6 @@
+/** The real adapters for invites. */
+import type { InvitePorts } from '@/lib/ports/invites';
+
+export function createInvitePorts(): InvitePorts {
+  return {};
+}

@@ -1,0 +1,6 @@
+/** The real adapters for language models. */
+import type { Summarizers } from '@/lib/ports/summarizers';
+
+export function createSummarizers(): Summarizers {
+  return {};
+}

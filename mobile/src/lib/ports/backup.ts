@@ -1,0 +1,2 @@
+/** The ports for backups. */
+export type BackupPorts = object;

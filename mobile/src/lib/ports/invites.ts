@@ -1,0 +1,2 @@
+/** The ports for invites. */
+export type InvitePorts = object;

@@ -1,0 +1,2 @@
+/** The ports for photos. */
+export type PhotoPorts = object;

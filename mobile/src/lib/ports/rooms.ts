@@ -1,0 +1,2 @@
+/** The ports for View Together. */
+export type RoomPorts = object;

@@ -1,0 +1,2 @@
+/** The ports for language models. */
+export type Summarizers = object;

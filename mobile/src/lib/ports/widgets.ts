@@ -1,0 +1,2 @@
+/** The ports for widgets. */
+export type WidgetHost = object;

@@ -1,0 +1,2 @@
+/** The ai screens. */
+export const ai = {};

@@ -1,0 +1,2 @@
+/** The backup screens. */
+export const backup = {};

@@ -1,0 +1,2 @@
+/** The calendar screens. */
+export const calendar = {};

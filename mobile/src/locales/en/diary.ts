@@ -1,0 +1,2 @@
+/** The diary screens. */
+export const diary = {};

@@ -1,0 +1,2 @@
+/** The entries screens. */
+export const entries = {};

@@ -1,0 +1,2 @@
+/** The holidays screens. */
+export const holidays = {};

@@ -1,0 +1,2 @@
+/** The records screens. */
+export const records = {};

@@ -1,0 +1,2 @@
+/** The retrospective screens. */
+export const retrospective = {};

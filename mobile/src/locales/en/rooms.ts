@@ -1,0 +1,2 @@
+/** The rooms screens. */
+export const rooms = {};

@@ -1,0 +1,2 @@
+/** The summary screens. */
+export const summary = {};

@@ -1,0 +1,2 @@
+/** The widgets screens. */
+export const widgets = {};

@@ -1,0 +1,6 @@
+/** The test doubles for backups. */
+import type { BackupPorts } from '@/lib/ports/backup';
+
+export function createBackupDoubles(): BackupPorts {
+  return {};
+}

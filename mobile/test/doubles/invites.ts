@@ -1,0 +1,6 @@
+/** The test doubles for invites. */
+import type { InvitePorts } from '@/lib/ports/invites';
+
+export function createInviteDoubles(): InvitePorts {
+  return {};
+}
