@@ -1,0 +1,31 @@
+/** Express and HTTP server options: security headers, CORS, proxy trust and timeouts. */
+import type { NestExpressApplication } from '@nestjs/platform-express';
+import helmet from 'helmet';
+import type { SettingsService } from '../config/settings';
+
+const REQUEST_TIMEOUT_MS = 30_000;
+/** Above the usual 60 s idle timeout of proxies, so that none reuses a closing connection. */
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+const PREFLIGHT_MAX_AGE_SECONDS = 7200;
+
+export function configureHttp(app: NestExpressApplication, settings: SettingsService): void {
+  app.set('trust proxy', settings.get('TRUST_PROXY', { infer: true }));
+  // Rooms have their own ETag; Express would hash each response body.
+  app.set('etag', false);
+  app.use(helmet());
+
+  const origins = settings.get('CORS_ORIGINS', { infer: true });
+  if (origins.length > 0) {
+    app.enableCors({
+      origin: origins,
+      methods: ['GET', 'PUT', 'DELETE'],
+      exposedHeaders: ['ETag', 'Retry-After'],
+      maxAge: PREFLIGHT_MAX_AGE_SECONDS,
+    });
+  }
+
+  const server = app.getHttpServer();
+  server.headersTimeout = REQUEST_TIMEOUT_MS;
+  server.requestTimeout = REQUEST_TIMEOUT_MS;
+  server.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
+}

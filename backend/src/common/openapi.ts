@@ -1,0 +1,22 @@
+/** Serves the OpenAPI document, generated from the controllers, at `/openapi.json`. */
+import { HttpStatus, type INestApplication } from '@nestjs/common';
+import { DocumentBuilder, SwaggerModule } from '@nestjs/swagger';
+
+export function serveOpenApi(app: INestApplication): void {
+  const config = new DocumentBuilder()
+    .setTitle('Galpi relay')
+    .setDescription('Stores one encrypted blob for each member of a View Together room.')
+    .setVersion('1')
+    .addBearerAuth({ type: 'http', bearerFormat: 'member secret, 64 lower-case hex digits' })
+    .addGlobalResponse({
+      status: HttpStatus.TOO_MANY_REQUESTS,
+      description: 'The client address is over its rate limit.',
+      headers: { 'Retry-After': { description: 'Seconds to wait.', schema: { type: 'integer' } } },
+    })
+    .build();
+  SwaggerModule.setup('openapi', app, SwaggerModule.createDocument(app, config), {
+    ui: false,
+    raw: ['json'],
+    jsonDocumentUrl: 'openapi.json',
+  });
+}

@@ -1,0 +1,6 @@
+/** Provides the PostgreSQL connection pool. */
+import { Module } from '@nestjs/common';
+import { DatabaseService } from './database.service';
+
+@Module({ providers: [DatabaseService], exports: [DatabaseService] })
+export class DatabaseModule {}
