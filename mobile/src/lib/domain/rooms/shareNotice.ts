@@ -1,0 +1,38 @@
+/** What the quick-entry chip and Entry Edit say about an entry before it is saved. */
+import type { EntryDraft } from '@/lib/domain/entries';
+import type { Room } from './room';
+import { getSharePeriod } from './share';
+import { toBusyInterval } from './shareRows';
+
+/** An active room. */
+export type Recipient = Pick<Room, 'id' | 'name' | 'kind' | 'sharesBusyHours'>;
+
+export interface ShareNotice {
+  /** False when the draft is kept private; the other fields then say what sharing it would do. */
+  isShared: boolean;
+  withTitle: boolean;
+  /** The entry is beyond the shared period, and is sent when its time comes. */
+  isLater: boolean;
+}
+
+export function listRecipients(rooms: readonly Room[]): Recipient[] {
+  return rooms
+    .filter((room) => room.status === 'active')
+    .map(({ id, name, kind, sharesBusyHours }) => ({ id, name, kind, sharesBusyHours }));
+}
+
+/** Null when nothing could be sent: no room is active, or the draft is all-day or has ended. */
+export function getShareNotice(
+  draft: Pick<EntryDraft, 'date' | 'startMin' | 'endMin' | 'excludedFromShare'>,
+  recipients: readonly Recipient[],
+  now: number,
+): ShareNotice | null {
+  if (recipients.length === 0 || draft.startMin === null) return null;
+  const { start, end } = toBusyInterval(draft.date, draft.startMin, draft.endMin);
+  if (end <= now) return null;
+  return {
+    isShared: !draft.excludedFromShare,
+    withTitle: recipients.some((room) => room.kind === 'partner'),
+    isLater: start >= getSharePeriod(now).end,
+  };
+}

@@ -1,0 +1,76 @@
+/** Fetches a room's blobs and stores what changed. */
+import type { ChangeTopic } from '@/lib/db/changes';
+import { listMemberSummaries, saveMembers } from '@/lib/db/roomMemberStore';
+import { findRoomByMemberId, updateRoom } from '@/lib/db/roomStore';
+import { openEnvelope, readSequence } from '@/lib/domain/rooms/envelope';
+import { findRetiredBy, listMemberUpdates, type MemberBlob } from '@/lib/domain/rooms/members';
+import type { Room } from '@/lib/domain/rooms/room';
+import { RELAY_STATUS, type RoomRelay, type RoomSnapshot } from '@/lib/ports/rooms';
+import { hasStatus, requireRelay } from './relayFailures';
+import type { RoomContext } from './roomContext';
+
+/** For a member, 404 means that every blob has expired, or that none was uploaded yet. */
+async function requestSnapshot(
+  relay: RoomRelay,
+  room: Room,
+): Promise<RoomSnapshot | 'notModified'> {
+  try {
+    return await relay.getBlobs(room.id, room.etag);
+  } catch (error) {
+    if (hasStatus(error, RELAY_STATUS.roomNotFound)) return { blobs: [], etag: null };
+    throw error;
+  }
+}
+
+/** Detects a relay that has lost the member's last upload or holds another one. */
+function checkOwnBlob(room: Room, blobs: MemberBlob[], roomKey: Uint8Array): Partial<Room> {
+  const { id: roomId, memberId } = room;
+  const envelope = blobs.find((blob) => blob.memberId === memberId)?.ciphertext;
+  if (!envelope) return room.status === 'active' ? { needsUpload: true } : {};
+  const sequence = readSequence(envelope) ?? 0;
+  if (sequence === room.sequence) return {};
+  // An unauthenticated number could exhaust the sequence range.
+  const isAhead = sequence > room.sequence && openEnvelope(envelope, { roomKey, roomId, memberId });
+  return isAhead ? { needsUpload: true, sequence } : { needsUpload: true };
+}
+
+function checkRetirement({ status }: Room, retiredBy: string | null): Partial<Room> {
+  const canRetire = status === 'active' || status === 'paused';
+  return canRetire && retiredBy !== null ? { status: 'retired', retiredBy } : {};
+}
+
+export async function fetchRoom(
+  { database, platform }: RoomContext,
+  room: Room,
+  roomKey: Uint8Array,
+): Promise<void> {
+  const { id: roomId, memberId, kind } = room;
+  const snapshot = await requestSnapshot(requireRelay(platform.rooms), room);
+  const fetchedAt = platform.clock.now();
+  if (snapshot === 'notModified') {
+    await database.write(['roomSync'], (session) => updateRoom(session, memberId, { fetchedAt }));
+    return;
+  }
+
+  // Decryption runs outside the database queue, so that saving an entry does not wait for it.
+  const storedMembers = await database.read((session) => listMemberSummaries(session, roomId));
+  const otherBlobs = snapshot.blobs.filter((blob) => blob.memberId !== memberId);
+  const updates = listMemberUpdates(storedMembers, otherBlobs, { roomId, kind, roomKey });
+  const retiredBy = findRetiredBy([...updates, ...storedMembers]);
+
+  const topics: ChangeTopic[] = ['roomSync'];
+  if (updates.length > 0) topics.push('roomMembers');
+  if (retiredBy !== null && room.retiredBy === null) topics.push('rooms');
+  await database.write(topics, async (session) => {
+    // The room may have been paused, left or wiped during the request.
+    const currentRoom = await findRoomByMemberId(session, memberId);
+    if (!currentRoom) return;
+    await saveMembers(session, roomId, updates);
+    await updateRoom(session, memberId, {
+      etag: snapshot.etag,
+      fetchedAt,
+      ...checkOwnBlob(currentRoom, snapshot.blobs, roomKey),
+      ...checkRetirement(currentRoom, retiredBy),
+    });
+  });
+}
