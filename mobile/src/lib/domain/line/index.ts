@@ -1,38 +1,32 @@
 /** The line reader: one typed line becomes a date, a time range and a title. */
-import { addDays, toDayKey, type DayKey } from '@/lib/domain/days';
+import { toDayKey } from '@/lib/domain/days';
 import { MAX_LINE_LENGTH } from '@/lib/domain/entries';
 import { countCharacters } from '@/lib/domain/text';
+import { cleanLine, foldLine } from './normalize';
+import { buildAllDayLine, resolveLine, type ParsedLine, type ParseOptions } from './resolver';
+import { scanTokens } from './scanner';
 
-export interface ParsedLine {
-  date: DayKey;
-  startMin: number | null;
-  endMin: number | null;
-  title: string;
-  /** True when am or pm was guessed, so the chip offers to flip it. */
-  isMeridiemGuessed: boolean;
-}
+export type { ParsedLine, ParseOptions };
 
-export interface ParseOptions {
-  /** The date of a line that names none. Relative words still count from `now`. */
-  defaultDate?: DayKey;
-  /** Takes the other half of the day for a guessed start; the end follows by the range rules. */
-  flipMeridiem?: boolean;
-}
+// NFC turns one code unit into at most 3 characters, and at most 6 code units into one.
+const MAX_NFC_EXPANSION = 3;
+const MAX_NFC_CONTRACTION = 6;
 
+/** True past `MAX_LINE_LENGTH`. The cost is bounded, whatever the length of `line`. */
 export function isLineTooLong(line: string): boolean {
+  if (line.length * MAX_NFC_EXPANSION <= MAX_LINE_LENGTH) return false;
+  if (line.length > MAX_LINE_LENGTH * MAX_NFC_CONTRACTION) return true;
   return countCharacters(line) > MAX_LINE_LENGTH;
 }
 
+/** Reads `line` as typed at the instant `now`. A line that is too long is returned as the title. */
 export function parseLine(line: string, now: number, options: ParseOptions = {}): ParsedLine {
-  const datePattern = /내일|tomorrow/;
-  const timePattern = /\b([1-7])시/;
-  const hour = timePattern.exec(line)?.[1];
   const today = toDayKey(now);
-  return {
-    date: datePattern.test(line) ? addDays(today, 1) : (options.defaultDate ?? today),
-    startMin: hour ? (Number(hour) + (options.flipMeridiem ? 0 : 12)) * 60 : null,
-    endMin: null,
-    title: line.replace(datePattern, '').replace(timePattern, '').trim() || line,
-    isMeridiemGuessed: hour !== undefined,
-  };
+  const { defaultDate = today, flipMeridiem = false } = options;
+  if (isLineTooLong(line)) return buildAllDayLine(line, defaultDate);
+
+  const typedText = cleanLine(line);
+  const text = foldLine(typedText);
+  const tokens = scanTokens(text, today);
+  return resolveLine({ typedText, text, tokens, now, today, defaultDate }, flipMeridiem);
 }

@@ -1,0 +1,57 @@
+/** Patterns for the English text around a date or a time. */
+import { anyOf, anyWord, regex } from '@/lib/domain/line/patterns';
+import type { RangeForm } from '@/lib/domain/line/tokens';
+import {
+  COUNTED_NOUN,
+  FRACTION_WORD,
+  MEASURE_UNIT,
+  NUMBER_LABEL,
+  RATIO_LABEL,
+  STREET_WORD,
+} from './lookAlikes';
+
+export const LETTER = '[a-zÀ-ɏ_]';
+export const WORD_START = `(?<!${LETTER})`;
+/** A possessive, a file name or an address such as `monday.com` continues the word. */
+export const WORD_END = `(?!${LETTER}|['.@][a-z])`;
+
+export const APPROXIMATELY = anyWord('around, about, approx');
+
+// In `stop by tomorrow` the preposition belongs to the verb.
+const PHRASAL_VERB = anyWord(
+  'stop by, drop by, come by, swing by, pop by, log on, try on, turn on',
+);
+const PREPOSITION = anyWord('at, on, from, to, until, till, til, by, for, around, between');
+const UNTIL = anyWord("until, till, til, 'til");
+
+const STREET_NAME = `(?: (?!${PREPOSITION} |in |near )[a-z]+){1,2} ${STREET_WORD}`;
+
+const RANGE_FORMS: RangeForm[] = [
+  { between: ` ?${anyOf('to', 'through', 'thru', UNTIL)} ?(?:${APPROXIMATELY} )?` },
+  { before: 'between ', between: ' ?(?:and|&) ?' },
+  { between: ` [^,()]+ ${UNTIL} `, isDetached: true },
+];
+
+function buildHint(wordList: string): string {
+  return `${WORD_START}${anyWord(wordList)}(?!${LETTER})`;
+}
+
+export const ENGLISH_CONTEXT = {
+  leadingWords: anyOf(
+    `${WORD_START}${PREPOSITION}(?<!${PHRASAL_VERB}) ?(?:${APPROXIMATELY} |~)?`,
+    regex`${WORD_START}${APPROXIMATELY} (?=\d)`,
+    '@ ?',
+  ),
+  trailingWords: `(?:[ -]?ish| sharp)${WORD_END}`,
+  rangeForms: RANGE_FORMS,
+  // One or two letters joined to a number make a code, such as `B2`.
+  numberLabel: WORD_START + anyOf(regex`${NUMBER_LABEL}\.? ?`, '(?!at|to)[a-z]{1,2}'),
+  numberUnit: anyOf(regex`(?!to ?\d)-?[a-z]`, ` ${anyOf(MEASURE_UNIT, COUNTED_NOUN)}${WORD_END}`),
+  streetName: `${STREET_NAME}${WORD_END}`,
+  ratioLabel: `${WORD_START}${RATIO_LABEL} ?`,
+  fractionUnit: ` ?${anyOf(MEASURE_UNIT, FRACTION_WORD)}${WORD_END}`,
+  eveningWord: buildHint('dinner, drinks, supper, evening, night'),
+  morningWord: buildHint('breakfast, wake, wakeup, morning'),
+  /** Before a bare number, makes it a time. */
+  timeMarker: anyOf(`${WORD_START}(?<!look(?:ing|ed)? )at ?(?:${APPROXIMATELY} |~)?`, '@ ?'),
+};

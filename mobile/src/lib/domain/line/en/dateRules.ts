@@ -1,0 +1,169 @@
+/** The rules for English dates. The first rule that matches wins. */
+import type { DayKey } from '@/lib/domain/days';
+import {
+  readDayInMonth,
+  readDayOffset,
+  readDayOfMonth,
+  readFullDate,
+  readMonthDay,
+  readMonthOffset,
+  readWeekday,
+} from '@/lib/domain/line/dateValues';
+import { anyOf, anyWord, listWords, readNumber, regex } from '@/lib/domain/line/patterns';
+import { DAY_PART, NUMERAL, type DateValue, type Rule } from '@/lib/domain/line/tokens';
+import { ENGLISH_CONTEXT, WORD_END, WORD_START } from './context';
+import {
+  RANKED_NOUN,
+  STREET_WORD,
+  VERB_AFTER_MAY,
+  WEEKDAY_LOOK_ALIKES,
+  WORD_BEFORE_HOMONYM,
+} from './lookAlikes';
+import { CLOCK_SUFFIX } from './timeRules';
+import {
+  COUNTS,
+  DAY_OFFSETS,
+  DAY_PARTS,
+  DAY_UNITS,
+  MONTH_UNITS,
+  MONTHS,
+  PERIOD_OFFSETS,
+  WEEKDAYS,
+} from './words';
+
+const PERIOD = `(${PERIOD_OFFSETS.pattern})`;
+// The full stop of an abbreviation goes with it.
+const WEEKDAY = regex`(${WEEKDAYS.pattern})${WORD_END}(?:(?<!day)\.)?`;
+const HOMONYMS = 'sun, sat, wed';
+
+const ORDINAL_SUFFIX = '(?:st|nd|rd|th)';
+/** Asserts that the number before it is neither a clock time nor a count. */
+const NUMBER_END = regex`(?!\d|,\d{3}\b|${CLOCK_SUFFIX}|(?!-)${ENGLISH_CONTEXT.numberUnit})`;
+const MONTH = `(${MONTHS.pattern})`;
+const YEAR = regex`(?:\.? ?,? ?((?:19|20|21)\d\d)${NUMBER_END})?`;
+const DAY = regex`(\d{1,2})(?:${ORDINAL_SUFFIX}${WORD_END}|${NUMBER_END})`;
+const DAY_BEFORE_MONTH = regex`(?:the )?(\d{1,2})${ORDINAL_SUFFIX}?`;
+// In `at 3 March 5` the day follows the month, and in `at 5 may be late` there is no month.
+const MONTH_AFTER_DAY =
+  regex`(?: of |[ -])?(?! ?may ${VERB_AFTER_MAY}\b)${MONTH}${WORD_END}` +
+  regex`(?! \d{1,2}(?:${ORDINAL_SUFFIX}(?! ${RANKED_NOUN})|${NUMBER_END}(?! ?(?:[~-]|to) ?\d)))`;
+const ORDINAL_DAY = regex`(\d{1,2})${ORDINAL_SUFFIX}${WORD_END}`;
+const NO_RANKED_NOUN = `(?![ -]${anyOf(RANKED_NOUN, STREET_WORD)}${WORD_END})`;
+
+const COUNTED_PERIOD = regex`(\d{1,3}|(?!half|a half)${COUNTS.pattern}) ?(${DAY_UNITS.pattern}|${MONTH_UNITS.pattern})`;
+const FROM_NOW = ' from (?:now|today)';
+
+function readNamedMonthDate(
+  today: DayKey,
+  monthName: string | undefined,
+  day: string | undefined,
+  year: string | undefined,
+): DateValue | null {
+  const month = readNumber(monthName, MONTHS);
+  return year
+    ? readFullDate(Number(year), month, Number(day))
+    : readMonthDay(today, month, Number(day));
+}
+
+function readCountedPeriod([, countText, unit]: RegExpExecArray, today: DayKey): DateValue | null {
+  const count = readNumber(countText, COUNTS);
+  const daysPerUnit = DAY_UNITS.getValue(unit);
+  return daysPerUnit
+    ? readDayOffset(today, count * daysPerUnit)
+    : readMonthOffset(today, count * readNumber(unit, MONTH_UNITS));
+}
+
+export const ENGLISH_DATE_RULES: Rule[] = [
+  {
+    firstWords: listWords(WEEKDAY_LOOK_ALIKES),
+    pattern: `${anyWord(WEEKDAY_LOOK_ALIKES)}${WORD_END}`,
+    read: () => null,
+  },
+  {
+    // in the sun, we sat
+    firstWords: listWords(HOMONYMS),
+    pattern: `(?<=${WORD_START}${WORD_BEFORE_HOMONYM} )${anyWord(HOMONYMS)}`,
+    read: () => null,
+  },
+  {
+    // tomorrow, the day after tomorrow
+    firstWords: ['the', ...DAY_OFFSETS.words],
+    pattern: `(?:the (?=day))?(${DAY_OFFSETS.pattern})${WORD_END}`,
+    read: ([, word], today) => readDayOffset(today, readNumber(word, DAY_OFFSETS)),
+  },
+  {
+    firstWords: ['tonight', 'tonite'],
+    pattern: `toni(?:ght|te)${WORD_END}`,
+    read: (_, today) => ({ ...readDayOffset(today, 0), dayPart: DAY_PART.nightFromFive }),
+  },
+  {
+    // this morning, last night
+    firstWords: ['this', 'last'],
+    pattern: `${PERIOD} (${DAY_PARTS.pattern})${WORD_END}`,
+    read: ([, period, dayPart], today) => ({
+      ...readDayOffset(today, readNumber(period, PERIOD_OFFSETS)),
+      dayPart: readNumber(dayPart, DAY_PARTS),
+      staysInTitle: 'withoutTime',
+    }),
+  },
+  {
+    // friday, this coming friday, friday next week
+    firstWords: ['this', 'coming', ...WEEKDAYS.words],
+    pattern: `(?:(?:this )?coming )?${WEEKDAY}(?:(?: of)? ${PERIOD} week${WORD_END})?`,
+    read: ([, weekday, week], today) =>
+      readWeekday(today, readNumber(weekday, WEEKDAYS), PERIOD_OFFSETS.getValue(week)),
+  },
+  {
+    // next friday, next week on friday
+    firstWords: PERIOD_OFFSETS.words,
+    pattern: `${PERIOD} (?:week,? (?:on )?)?${WEEKDAY}`,
+    read: ([, week, weekday], today) =>
+      readWeekday(today, readNumber(weekday, WEEKDAYS), PERIOD_OFFSETS.getValue(week)),
+  },
+  {
+    // Mar 5, March the 5th, 2027
+    firstWords: MONTHS.words,
+    pattern: regex`${MONTH}\.? ?(?:the )?${DAY}${YEAR}`,
+    read: ([, month, day, year], today) => readNamedMonthDate(today, month, day, year),
+  },
+  {
+    // 5 March, the 5th of March 2027
+    firstWords: [NUMERAL, 'the'],
+    pattern: `${DAY_BEFORE_MONTH}${MONTH_AFTER_DAY}${YEAR}`,
+    read: ([, day, month, year], today) => readNamedMonthDate(today, month, day, year),
+  },
+  {
+    // 5-7 March
+    firstWords: [NUMERAL],
+    pattern: `${DAY_BEFORE_MONTH}[~-]${DAY_BEFORE_MONTH}${MONTH_AFTER_DAY}${YEAR}`,
+    read: ([, firstDay, , month, year], today) => {
+      const value = readNamedMonthDate(today, month, firstDay, year);
+      return value && { ...value, staysInTitle: 'always' };
+    },
+  },
+  {
+    // the 3rd of next month
+    firstWords: [NUMERAL, 'the'],
+    pattern: `(?:the )?${ORDINAL_DAY}(?: of)? ${PERIOD} month${WORD_END}`,
+    read: ([, day, month], today) =>
+      readDayInMonth(today, readNumber(month, PERIOD_OFFSETS), Number(day)),
+  },
+  {
+    // the 12th, on 12th, fri 12th
+    firstWords: [NUMERAL, 'the'],
+    pattern: `(?:the |(?<=${WORD_START}(?:on|by|due|${WEEKDAYS.pattern}),? ))${ORDINAL_DAY}${NO_RANKED_NOUN}`,
+    read: ([, day], today) => readDayOfMonth(today, Number(day)),
+  },
+  {
+    // in 3 days, in a month
+    firstWords: ['in'],
+    pattern: `in ?${COUNTED_PERIOD}(?:${FROM_NOW}|'?s? time)?${WORD_END}`,
+    read: readCountedPeriod,
+  },
+  {
+    // 2 weeks from now
+    firstWords: [NUMERAL, ...COUNTS.words],
+    pattern: `${COUNTED_PERIOD}${FROM_NOW}${WORD_END}`,
+    read: readCountedPeriod,
+  },
+];

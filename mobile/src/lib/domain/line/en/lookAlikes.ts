@@ -1,0 +1,60 @@
+/** English words that show a number or a date word to be part of the title. */
+import { anyWord } from '@/lib/domain/line/patterns';
+
+/** Words before a number that make it an index, a score or a quantity. */
+export const NUMBER_LABEL = anyWord(`p, pp, pg, pgs, page, pages, ch, chs, chap, chapter, chapters,
+  section, sections, unit, units, lessons, module, modules, part, parts, step, steps, verse, verses,
+  q, question, questions, problem, problems, ex, exercises, slide, slides, line, lines, items,
+  ep, eps, episode, episodes, season, seasons, vol, volume, volumes, level, levels, grade, grades,
+  week, weeks, days, age, ages, aged, size, sizes, room, rooms, rm, apt, suite, floor, floors,
+  gate, gates, platform, row, rows, seat, seats, table, tables, aisle, route, no, number, numbers,
+  v, ver, version, ios, score, scored, won, lost, drew, beat, win, buy, get, order, bring, add, need,
+  take, pack, grab, invite`);
+
+/** Units of measure, which follow a whole number or a fraction. */
+export const MEASURE_UNIT = anyWord(`cup, cups, tsp, tbsp, teaspoon, tablespoon, oz, lb, lbs, pound,
+  pounds, g, kg, mg, ml, l, liter, liters, litre, litres, gallon, gallons, gal, pint, inch, inches, ft,
+  feet, mm, cm, km, mile, miles, dozen, stars, percent`);
+
+/** Words after a fraction such as `1/2`, besides `MEASURE_UNIT`. */
+export const FRACTION_WORD = anyWord('of, price, dose, tablet, tank, size, done, full');
+
+/** Words after a whole number that make it a count, besides `MEASURE_UNIT`. */
+export const COUNTED_NOUN = anyWord(`sec, secs, seconds, min, mins, minute, minutes, hr, hrs, hour,
+  hours, days, business days, nights, weeks, months, years, yrs, year olds, times, people, ppl, persons,
+  guests, adults, players, students, friends, pages, chapters, problems, questions, words, slides,
+  sets, reps, laps, items, things, pieces, pcs, copies, boxes, bags, bottles, cans, packs, slices,
+  servings, pills, tablets, eggs, apples, bananas, books, ideas, options, quotes, places, dollars,
+  bucks, euros, cents, each, per, degrees, points`);
+
+/** Words after a spelled-out number in a name or an idiom, such as `at Five Guys`. */
+export const NUMBER_IDIOM_WORD = anyWord('point, time, of, guys, flags, seasons, eleven');
+
+export const STREET_WORD = anyWord('st, street, ave, avenue, rd, road, blvd, boulevard, lane, ln');
+
+/** Words after an ordinal that make it a rank, as in `the 3rd floor`. */
+export const RANKED_NOUN =
+  anyWord(`floor, grade, grader, graders, time, draft, round, edition, place,
+  row, chapter, page, episode, season, half, quarter, century, period, inning, hole, attempt, try,
+  birthday, bday, anniversary, annual, dose, shot, coat, exit, door, gate, level, day, week, month,
+  year, semester, term, version, one, item, book, part, question, amendment, wheel`);
+
+/** Words before `3:16` or `3/5` that make it a verse, a ratio, a score or a version. */
+export const RATIO_LABEL = anyWord(`psalm, psalms, genesis, exodus, proverbs, isaiah, romans,
+  corinthians, read john, read mark, read luke, read matthew, verse, ratio, scale, pace, score, scored,
+  rated, rating, page, part, step, v, version`);
+
+/** Words before `sun`, `sat` or `wed` as a noun or a verb. */
+export const WORD_BEFORE_HOMONYM = anyWord(`the, a, some, my, his, her, i, we, he, she, they, newly,
+  get, got, full, morning, midnight`);
+
+/** Phrases that start with the short name of a weekday. */
+export const WEEKDAY_LOOK_ALIKES = `sun cream, sun screen, sun block, sun lotion, sun hat, sun glasses,
+  sun salutation, sun salutations, sun dried, sun-dried, sun lamp, sun shade, sun visor, sun lounger,
+  sun tan, sun room, sun valley, sun tzu, sun protection, sun is, sat prep, sat exam, sat test,
+  sat practice test, sat score, sat scores, sat tutor, sat tutoring, sat math, sat vocab,
+  sat registration, sat nav, sat down, mon ami, mon amour`;
+
+/** Verbs after `may` as an auxiliary. */
+export const VERB_AFTER_MAY = anyWord(`be, not, have, need, take, want, come, get, go, run, help,
+  change, join, arrive`);

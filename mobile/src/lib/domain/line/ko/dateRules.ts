@@ -1,0 +1,161 @@
+/** The rules for Korean dates. The first rule that matches wins. */
+import { splitDayKey, type DayKey } from '@/lib/domain/days';
+import {
+  readDayInMonth,
+  readDayOffset,
+  readDayOfMonth,
+  readFullDate,
+  readMonthDay,
+  readMonthOffset,
+  readWeekday,
+} from '@/lib/domain/line/dateValues';
+import { anyOf, anyWord, listWords, readNumber, regex } from '@/lib/domain/line/patterns';
+import { DAY_PART, NUMERAL, type DateValue, type Rule } from '@/lib/domain/line/tokens';
+import { buildSuffix, WORD_END } from './context';
+import {
+  DAY_COUNT_WORD,
+  JOINED_DAY_COUNT_SUFFIX,
+  LOOK_ALIKE_WORDS,
+  VERB_ENDING,
+  VERB_OBJECT,
+} from './lookAlikes';
+import {
+  DAY_COUNTS,
+  DAY_OFFSETS,
+  DAY_UNITS,
+  MONTH_OFFSETS,
+  MONTH_UNITS,
+  NATIVE_NUMBERS,
+  WEEK_OFFSETS,
+  WEEKDAYS,
+  YEAR_OFFSETS,
+} from './words';
+
+export const LATER = buildSuffix(anyWord('후, 뒤, 있다가'));
+
+const COUNT = regex`(\d{1,3}|${NATIVE_NUMBERS.pattern}) ?`;
+const DAY = regex`(\d{1,2})(?:일| 일${WORD_END}|(?=[~-]\d{1,2}일))`;
+const MONTH_AND_DAY = regex`(\d{1,2}) ?월 ?${DAY}`;
+const WEEKDAY = `(${WEEKDAYS.pattern})`;
+const WEEKDAY_SUFFIX = '(?:요일|욜)';
+const COMING_WORDS = '오는, 돌아오는';
+
+// `세금 낼 것`, `학교에 낼 서류`
+const VERB_FORM = anyOf(
+  `낼 ?${VERB_ENDING}${WORD_END}`,
+  `(?<=(?:에|${VERB_OBJECT}[을를]?) )낼 (?=${VERB_OBJECT}|준비)`,
+);
+
+// `2박 3일`, `주 5일`, `2~3일`
+const DAY_COUNT_PREFIX = regex`\d ?박 ?|(?<![가-힣]|[번음난담] )[주총] ?|\d[~-]`;
+// `3일차`, `3일 동안`, `3일 전`, `1일 3회`, `1일 1커밋`
+const DAY_COUNT_SUFFIX = anyOf(
+  `(?!전까지)${JOINED_DAY_COUNT_SUFFIX}${WORD_END}`,
+  ` ?${DAY_COUNT_WORD}`,
+  ` [전치](?!까지)${WORD_END}`,
+  regex` ?\d[회정알끼식]${WORD_END}`,
+  regex`(?<=\b1일) ?1(?!시)[가-힣]`,
+);
+
+function readWeekdayLabel(match: RegExpExecArray, today: DayKey): DateValue {
+  return { ...readWeekday(today, readNumber(match[1], WEEKDAYS)), form: 'weekdayLabel' };
+}
+
+export const KOREAN_DATE_RULES: Rule[] = [
+  { firstWords: listWords(LOOK_ALIKE_WORDS), pattern: anyWord(LOOK_ALIKE_WORDS), read: () => null },
+  { firstWords: ['낼'], pattern: VERB_FORM, read: () => null },
+  {
+    // 내일
+    firstWords: DAY_OFFSETS.words,
+    pattern: DAY_OFFSETS.pattern,
+    read: ([word], today) => readDayOffset(today, readNumber(word, DAY_OFFSETS)),
+  },
+  {
+    firstWords: ['어젯밤'],
+    pattern: '어젯밤',
+    read: (_, today) => ({
+      ...readDayOffset(today, -1),
+      dayPart: DAY_PART.nightFromSix,
+      staysInTitle: 'withoutTime',
+    }),
+  },
+  {
+    // 금요일, 오는 금욜
+    firstWords: [...WEEKDAYS.words, ...listWords(COMING_WORDS)],
+    pattern: `(?:^${anyWord(COMING_WORDS)} ?)?${WEEKDAY}${WEEKDAY_SUFFIX}`,
+    read: ([, weekday], today) => readWeekday(today, readNumber(weekday, WEEKDAYS)),
+  },
+  {
+    // 다음 주 금요일, 담주 금. A lone 일 means work more often than Sunday.
+    firstWords: WEEK_OFFSETS.words,
+    pattern: `(${WEEK_OFFSETS.pattern}) ?${WEEKDAY}(?:${WEEKDAY_SUFFIX}|(?<=주 ?[^일])${WORD_END})`,
+    read: ([, week, weekday], today) =>
+      readWeekday(today, readNumber(weekday, WEEKDAYS), WEEK_OFFSETS.getValue(week)),
+  },
+  {
+    // (화)
+    firstWords: ['(', '['],
+    pattern: regex`[(\[] ?${WEEKDAY} ?[)\]]`,
+    read: readWeekdayLabel,
+  },
+  {
+    // 3월 5일
+    firstWords: [NUMERAL],
+    pattern: MONTH_AND_DAY,
+    read: ([, month, day], today) => readMonthDay(today, Number(month), Number(day)),
+  },
+  {
+    // The 화 of `1/12 화 3시`
+    firstWords: WEEKDAYS.words,
+    pattern: regex`(?<=(?:/\d{1,2}|\d일) )${WEEKDAY}(?= \d{1,2}[시:]| 오[전후])`,
+    read: readWeekdayLabel,
+  },
+  {
+    // 2027년 3월 5일
+    firstWords: [NUMERAL],
+    pattern: regex`(\d{4}|\d{2}) ?년 ?${MONTH_AND_DAY}`,
+    read: ([, year, month, day]) => readFullDate(Number(year), Number(month), Number(day)),
+  },
+  {
+    // 내년 3월 5일
+    firstWords: YEAR_OFFSETS.words,
+    pattern: `(${YEAR_OFFSETS.pattern}) ?${MONTH_AND_DAY}`,
+    read: ([, yearWord, month, day], today) => {
+      const year = splitDayKey(today).year + readNumber(yearWord, YEAR_OFFSETS);
+      return readFullDate(year, Number(month), Number(day));
+    },
+  },
+  {
+    // 다음 달 3일
+    firstWords: MONTH_OFFSETS.words,
+    pattern: `(${MONTH_OFFSETS.pattern}) ?${DAY}`,
+    read: ([, month, day], today) =>
+      readDayInMonth(today, readNumber(month, MONTH_OFFSETS), Number(day)),
+  },
+  {
+    // 3일 후, 두 주 뒤
+    firstWords: [NUMERAL, ...NATIVE_NUMBERS.words],
+    pattern: `${COUNT}(?!(?<=[가-힣] ?)일)(${DAY_UNITS.pattern})${LATER}`,
+    read: ([, count, unit], today) =>
+      readDayOffset(today, readNumber(count, NATIVE_NUMBERS) * readNumber(unit, DAY_UNITS)),
+  },
+  {
+    // 이틀 후
+    firstWords: DAY_COUNTS.words,
+    pattern: `(${DAY_COUNTS.pattern})${LATER}`,
+    read: ([, count], today) => readDayOffset(today, readNumber(count, DAY_COUNTS)),
+  },
+  {
+    // 한 달 뒤
+    firstWords: [NUMERAL, ...NATIVE_NUMBERS.words],
+    pattern: `${COUNT}(${MONTH_UNITS.pattern})${LATER}`,
+    read: ([, count, unit], today) =>
+      readMonthOffset(today, readNumber(count, NATIVE_NUMBERS) * readNumber(unit, MONTH_UNITS)),
+  },
+  {
+    // 12일
+    firstWords: [NUMERAL],
+    pattern: regex`(?=\d{1,2}일)(?<!${DAY_COUNT_PREFIX})(\d+)일(?!${DAY_COUNT_SUFFIX})`,
+    read: ([, day], today) => readDayOfMonth(today, Number(day)),
+  },
+];

@@ -1,0 +1,97 @@
+/** The rules for Korean times and durations. The first rule that matches wins. */
+import { MINUTES_PER_HOUR } from '@/lib/domain/days';
+import { readClock, readNamedClock } from '@/lib/domain/line/clockValues';
+import { anyOf, anyWord, readNumber, regex } from '@/lib/domain/line/patterns';
+import { NUMERAL, type Rule } from '@/lib/domain/line/tokens';
+import { buildSuffix, WORD_END } from './context';
+import { LATER } from './dateRules';
+import { DAY_PARTS, MINUTE_NUMBERS, NAMED_HOURS, NATIVE_NUMBERS } from './words';
+
+const HALF_HOUR_MINUTES = MINUTES_PER_HOUR / 2;
+
+const HALF = `(${buildSuffix('반')})`;
+// `2분기` is a quarter of the year.
+const MINUTE_UNIT = regex` ?분(?!(?<=\b[1-4]분)기)`;
+
+const HOUR = regex`(\d{1,2}|${NATIVE_NUMBERS.pattern})`;
+const HOUR_UNIT = anyOf(
+  buildSuffix('시'),
+  ' 시(?=반)',
+  `시(?=${anyWord('간식, 간담회, 간호, 간병')})`,
+);
+// `3시 90분` is a start and a duration, and `3시30` omits the unit.
+const MINUTE = anyOf(
+  regex` ?(?!90)(\d{1,2}|${MINUTE_NUMBERS.pattern})${MINUTE_UNIT}`,
+  regex`([0-5]\d)(?![\da-z:/.])${WORD_END}`,
+);
+
+const ALWAYS_OPEN_WORD =
+  anyWord(`편의점, 마트, 약국, 카페, 헬스장, 빨래방, 찜질방, 사우나, 동물병원,
+  식당, 국밥, 해장국, 영업, 운영`);
+
+const LENGTH_WORDS = [NUMERAL, ...NATIVE_NUMBERS.words, ...MINUTE_NUMBERS.words];
+const HOURS = regex`(\d{1,3}(?:\.\d)?|${NATIVE_NUMBERS.pattern}) ?시간${HALF}?`;
+const MINUTES = regex`(\d{1,3}|${MINUTE_NUMBERS.pattern})${MINUTE_UNIT}`;
+/** Hours, minutes or both, unless they end a range such as `2~3시간`. */
+const LENGTH = regex`(?<!\d[~-])(?:${HOURS})?(?: ?${MINUTES})?(?<=[간반분])(?: ?(?:쯤|정도|가량))?`;
+const DURATION_MARKER = anyOf(' ?동안', `[간만]${WORD_END}`);
+const NO_DURATION_WORD = anyOf(
+  ` ?${anyWord('마다, 간격, 거리, 짜리, 씩, 일찍, 늦게, 먼저, 이내, 이상, 이후, 안에, 단위, 지각, 연장')}`,
+  ` ?전${WORD_END}`,
+);
+
+function readLength([, hours, half, minutes]: RegExpExecArray): number {
+  return (
+    Math.round(readNumber(hours, NATIVE_NUMBERS) * MINUTES_PER_HOUR) +
+    (half ? HALF_HOUR_MINUTES : 0) +
+    readNumber(minutes, MINUTE_NUMBERS)
+  );
+}
+
+export const KOREAN_TIME_RULES: Rule[] = [
+  { firstWords: [NUMERAL], pattern: `(?<![~-])24시간? ?${ALWAYS_OPEN_WORD}`, read: () => null },
+  {
+    // 3시, 세시 반, 3시 20분
+    firstWords: [NUMERAL, ...NATIVE_NUMBERS.words],
+    pattern: `${HOUR}${HOUR_UNIT}(?:${HALF}|${MINUTE})?`,
+    read: ([, hour, half, minuteWithUnit, minuteWithoutUnit]) => {
+      const minute = half
+        ? HALF_HOUR_MINUTES
+        : readNumber(minuteWithUnit ?? minuteWithoutUnit, MINUTE_NUMBERS);
+      return readClock(hour, minute, 'marked', readNumber(hour, NATIVE_NUMBERS));
+    },
+  },
+  {
+    // 정오
+    firstWords: NAMED_HOURS.words,
+    pattern: NAMED_HOURS.pattern,
+    read: ([word]) => readNamedClock(readNumber(word, NAMED_HOURS)),
+  },
+  {
+    // 오후
+    firstWords: DAY_PARTS.words,
+    pattern: DAY_PARTS.pattern,
+    read: ([word]) => ({
+      kind: 'dayPart',
+      dayPart: readNumber(word, DAY_PARTS),
+      position: 'beforeTime',
+    }),
+  },
+  {
+    // 30분 뒤
+    firstWords: LENGTH_WORDS,
+    pattern: `${LENGTH}${LATER}`,
+    read: (match) => ({ kind: 'offset', minutes: readLength(match) }),
+  },
+  { firstWords: LENGTH_WORDS, pattern: `${LENGTH}${NO_DURATION_WORD}`, read: () => null },
+  {
+    // 1시간 반 동안
+    firstWords: LENGTH_WORDS,
+    pattern: `${LENGTH}(${DURATION_MARKER})?`,
+    read: (match) => ({
+      kind: 'duration',
+      minutes: readLength(match),
+      isMarked: match.at(-1) !== undefined,
+    }),
+  },
+];

@@ -1,0 +1,34 @@
+/** The two forms of a line: cleaned, for the title, and folded, for the rules. */
+
+// Joiners (U+200C, U+200D) are kept outside Latin and Hangul text: they shape emoji and Arabic.
+const INVISIBLE_CHARACTERS =
+  /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]|(?<=^|[\s!-~\u1100-\u11ff가-힣！-～])[\u200c-\u200d]+/g;
+const SPACES = /[\s\u0085\u3164]+/g;
+
+const FULL_WIDTH_OFFSET = 0xfee0;
+const ASCII_VARIANTS = { '-': '‐‑‒–—―−﹣ㅡ', '~': '〜∼˜⁓〰', "'": '‘’ʼ`', ':': '∶' };
+const ASCII_BY_VARIANT = new Map(
+  Object.entries(ASCII_VARIANTS).flatMap(([ascii, variants]) =>
+    Array.from(variants, (variant) => [variant, ascii] as const),
+  ),
+);
+const VARIANTS = new RegExp(`[！-～${Object.values(ASCII_VARIANTS).join('')}]`, 'g');
+const UPPER_CASE_LETTERS = /[A-Z]+/g;
+
+/** Composes `line` (NFC), drops invisible characters and leaves single spaces between words. */
+export function cleanLine(line: string): string {
+  return line.replace(INVISIBLE_CHARACTERS, '').normalize('NFC').replace(SPACES, ' ').trim();
+}
+
+function toAscii(variant: string): string {
+  return (
+    ASCII_BY_VARIANT.get(variant) ?? String.fromCharCode(variant.charCodeAt(0) - FULL_WIDTH_OFFSET)
+  );
+}
+
+/** Maps variants to lower-case ASCII. The length is unchanged, so indexes hold in both forms. */
+export function foldLine(text: string): string {
+  return text
+    .replace(VARIANTS, toAscii)
+    .replace(UPPER_CASE_LETTERS, (letters) => letters.toLowerCase());
+}

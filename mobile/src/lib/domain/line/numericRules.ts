@@ -1,0 +1,63 @@
+/** The rules for dates and times written in digits alone. The first rule that matches wins. */
+import { readClock } from './clockValues';
+import { readFullDate, readMonthDay } from './dateValues';
+import { ENGLISH_CONTEXT } from './en/context';
+import { KOREAN_CONTEXT, WORD_END as KOREAN_WORD_END } from './ko/context';
+import { WEEKDAYS as KOREAN_WEEKDAYS } from './ko/words';
+import { anyOf, regex } from './patterns';
+import { NUMERAL, type Rule } from './tokens';
+
+const NUMBER = regex`(\d{1,2})`;
+const NUMBER_END = regex`(?![.:/]?\d|,\d{3}|%)`;
+const NO_RATIO_LABEL = `(?<!${anyOf(KOREAN_CONTEXT.ratioLabel, ENGLISH_CONTEXT.ratioLabel)})`;
+const NO_FRACTION_UNIT = `(?!${anyOf(KOREAN_CONTEXT.fractionUnit, ENGLISH_CONTEXT.fractionUnit)})`;
+
+export const NUMERIC_RULES: Rule[] = [
+  {
+    firstWords: ['http', 'https', 'www'],
+    pattern: regex`(?:https?://|www\.)\S+`,
+    read: () => null,
+  },
+  {
+    // 15:00, 15:00:00, 15:00시
+    firstWords: [NUMERAL],
+    pattern: regex`(?=\d+:)${NO_RATIO_LABEL}${NUMBER}:(\d\d)(?::\d\d)?(?![.:]?\d)(?:[시분]${KOREAN_WORD_END})?`,
+    read: ([, hour, minute]) => readClock(hour, Number(minute), 'marked'),
+  },
+  {
+    // 3/5, 3/5일
+    firstWords: [NUMERAL],
+    pattern: regex`(?=\d+/)${NO_RATIO_LABEL}${NUMBER}/${NUMBER}${NUMBER_END}${NO_FRACTION_UNIT}(?:일${KOREAN_WORD_END})?`,
+    read: ([, month, day], today) => readMonthDay(today, Number(month), Number(day)),
+  },
+  {
+    // 2027-03-05, 2027/3/5, 2027. 3. 5., and the date of 2027-03-05T14:00
+    firstWords: [NUMERAL],
+    pattern: regex`(?=\d{4})${NO_RATIO_LABEL}(\d{4})([-/.]) ?${NUMBER}\2 ?${NUMBER}(?!\2?\d)(?:t(?=\d)|\.)?`,
+    read: ([, year, , month, day]) => readFullDate(Number(year), Number(month), Number(day)),
+  },
+  {
+    // 3/5/2027, 3-5-2027, 3/5/27
+    firstWords: [NUMERAL],
+    pattern: regex`${NUMBER}([-/])${NUMBER}\2(\d{4}|(?<=/)[2-9]\d)(?!\2?\d)`,
+    read: ([, month, , day, year]) => readFullDate(Number(year), Number(month), Number(day)),
+  },
+  {
+    // 3.5(금): only the weekday tells it from a decimal.
+    firstWords: [NUMERAL],
+    pattern: regex`${NUMBER}\. ?${NUMBER}\.?(?= ?\(${KOREAN_WEEKDAYS.pattern}\))`,
+    read: ([, month, day], today) => readMonthDay(today, Number(month), Number(day)),
+  },
+  {
+    // Phone numbers and codes: 02-12-3456
+    firstWords: [NUMERAL],
+    pattern: regex`\d+(?:-\d+){2,}(?![\d:])`,
+    read: () => null,
+  },
+  {
+    // 3, 3.30
+    firstWords: [NUMERAL],
+    pattern: regex`${NUMBER}(?:\.(\d\d))?${NUMBER_END}`,
+    read: ([, hour, minute]) => readClock(hour, Number(minute ?? 0), 'bare'),
+  },
+];

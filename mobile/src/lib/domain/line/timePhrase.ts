@@ -1,0 +1,148 @@
+/** Chooses the time of a line: a start, with its day part, and an end or a duration. */
+import { MINUTES_PER_DAY } from '@/lib/domain/days';
+import { NOON_HOUR } from './clockValues';
+import { hasTimeMarker, hasUnit, isAdjacent, isHouseNumber } from './context';
+import { findRangeEnd, type RangeEnd } from './rangeEnd';
+import { DAY_PART, type ClockToken, type ScannedLine, type Span, type Token } from './tokens';
+
+export interface TimePhrase {
+  start: ClockToken;
+  startDayPart?: number;
+  end?: ClockToken;
+  endDayPart?: number;
+  /** 1 when the end names the day after the start, else 0. */
+  endDayOffset: number;
+  durationMin?: number;
+  /** The text that leaves the title. */
+  spans: Span[];
+}
+
+type DayPartToken = Extract<Token, { kind: 'dayPart' | 'date' }>;
+type DurationToken = Extract<Token, { kind: 'duration' }>;
+
+const BEFORE = -1;
+const AFTER = 1;
+type Direction = typeof BEFORE | typeof AFTER;
+
+const LINE_END = /^[ .!)]*$/;
+
+/** The token next to the one at `index`, unless words of the title separate them. */
+function getNeighbor(
+  { text, tokens }: ScannedLine,
+  index: number,
+  direction: Direction,
+): Token | null {
+  const token = tokens[index];
+  const neighbor = index + direction >= 0 && tokens[index + direction];
+  if (!token || !neighbor) return null;
+  const isNext =
+    direction === AFTER ? isAdjacent(text, token, neighbor) : isAdjacent(text, neighbor, token);
+  return isNext ? neighbor : null;
+}
+
+/** The day part on one side of a clock time. A date may stand between: `at 5 tomorrow morning`. */
+function findDayPart(
+  line: ScannedLine,
+  clockIndex: number,
+  direction: Direction,
+): DayPartToken | null {
+  const neighbor = getNeighbor(line, clockIndex, direction);
+  if (neighbor?.kind === 'date' && neighbor.dayPart !== undefined) return neighbor;
+
+  const skipsDate = neighbor?.kind === 'date';
+  const token = skipsDate ? getNeighbor(line, clockIndex + direction, direction) : neighbor;
+  if (token?.kind !== 'dayPart') return null;
+  switch (token.position) {
+    case 'besideTime':
+      return token;
+    case 'beforeTime':
+      return direction === BEFORE && !skipsDate ? token : null;
+    case 'afterDate': {
+      const index = clockIndex + direction * (skipsDate ? 2 : 1);
+      return token.start === 0 || getNeighbor(line, index, BEFORE)?.kind === 'date' ? token : null;
+    }
+  }
+}
+
+/** A duration after the start, or just before it as in `for 2 hours from 3pm`. */
+function findDuration({ text, tokens }: ScannedLine, start: ClockToken): DurationToken | undefined {
+  return tokens.find((token): token is DurationToken => {
+    if (token.kind !== 'duration' || token.minutes < 1 || token.minutes > MINUTES_PER_DAY) {
+      return false;
+    }
+    if (token.start < start.start) return text.slice(token.end, start.start) === ' from ';
+    return token.isMarked || isAdjacent(text, start, token) || LINE_END.test(text.slice(token.end));
+  });
+}
+
+/** A date that holds a day part, such as `tonight`, leaves the title with the date phrase. */
+function addDayPartSpan(spans: Span[], token: DayPartToken | null): void {
+  if (token?.kind === 'dayPart') spans.push(token);
+}
+
+function readSingleTime(line: ScannedLine, start: ClockToken, index: number): TimePhrase {
+  const dayPart = findDayPart(line, index, BEFORE) ?? findDayPart(line, index, AFTER);
+  const duration = findDuration(line, start);
+  const spans: Span[] = duration ? [start, duration] : [start];
+  addDayPartSpan(spans, dayPart);
+  return {
+    start,
+    startDayPart: dayPart?.dayPart,
+    endDayOffset: 0,
+    durationMin: duration?.minutes,
+    spans,
+  };
+}
+
+function readRange(line: ScannedLine, start: ClockToken, index: number, end: RangeEnd): TimePhrase {
+  const startDayPart =
+    findDayPart(line, index, BEFORE) ??
+    (end.firstIndex > index + 1 ? findDayPart(line, index, AFTER) : null);
+  const dayPartBeforeEnd =
+    end.firstIndex < end.clockIndex ? findDayPart(line, end.clockIndex, BEFORE) : null;
+  const endDayPart = dayPartBeforeEnd ?? findDayPart(line, end.clockIndex, AFTER);
+
+  const spans = [start, ...end.spans, end.clock];
+  addDayPartSpan(spans, startDayPart);
+  addDayPartSpan(spans, endDayPart);
+
+  // `9-12 in the morning` ends at noon, so its day part describes the start.
+  const endsMorning =
+    !dayPartBeforeEnd && endDayPart?.dayPart === DAY_PART.am && end.clock.hour === NOON_HOUR;
+  return {
+    start,
+    startDayPart: startDayPart?.dayPart ?? (endsMorning ? DAY_PART.am : undefined),
+    end: end.clock,
+    endDayPart: endsMorning ? undefined : endDayPart?.dayPart,
+    endDayOffset: end.dayOffset,
+    spans,
+  };
+}
+
+function isLoneNumber(text: string, clock: ClockToken): boolean {
+  if (clock.form !== 'bare') return false;
+  return !hasTimeMarker(text, clock) || hasUnit(text, clock) || isHouseNumber(text, clock);
+}
+
+/** The first marked time; failing that, the first bare range or lone `noon` or `midnight`. */
+export function findTimePhrase(line: ScannedLine): TimePhrase | null {
+  const { text, tokens } = line;
+  let fallback: TimePhrase | null = null;
+  for (let index = 0; index < tokens.length; index++) {
+    const start = tokens[index];
+    if (start?.kind !== 'clock') continue;
+    const end = findRangeEnd(line, start, index);
+    if (!end && isLoneNumber(text, start)) continue;
+
+    const isCertain =
+      start.form === 'marked' ||
+      end?.clock.form === 'marked' ||
+      hasTimeMarker(text, start) ||
+      getNeighbor(line, index, BEFORE)?.kind === 'date';
+    if (!isCertain && fallback) continue;
+    const phrase = end ? readRange(line, start, index, end) : readSingleTime(line, start, index);
+    if (isCertain) return phrase;
+    fallback = phrase;
+  }
+  return fallback;
+}

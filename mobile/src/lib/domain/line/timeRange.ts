@@ -1,0 +1,84 @@
+/** Turns a time phrase into minutes, settling am or pm where the line does not say. */
+import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '@/lib/domain/days';
+import { NOON_HOUR } from './clockValues';
+import { hasEveningWord, hasMorningWord } from './context';
+import { foldLine } from './normalize';
+import type { TimePhrase } from './timePhrase';
+import { DAY_PART, type ClockValue } from './tokens';
+
+/** Minutes count from 00:00 of the named day, so the start may lie outside that day. */
+interface TimeRange {
+  startMin: number;
+  endMin: number | null;
+  isMeridiemGuessed: boolean;
+}
+
+const HALF_DAY_MINUTES = MINUTES_PER_DAY / 2;
+const FIRST_MORNING_WORD_HOUR = 4;
+const FIRST_AM_HOUR = 8;
+const LAST_NIGHT_HOUR = 5;
+
+function toMinutes(hour: number, minute: number): number {
+  return hour * MINUTES_PER_HOUR + minute;
+}
+
+/** The smallest value that is at least `minimum` and equals `value` modulo `period`. */
+function findNextOccurrence(value: number, period: number, minimum: number): number {
+  return value + Math.ceil((minimum - value) / period) * period;
+}
+
+/** The minute that the line states, or null when am or pm is open. */
+function getStatedMinute({ hour, minute, hourCycle }: ClockValue, dayPart?: number): number | null {
+  if (dayPart === undefined) return hourCycle === 'ambiguous' ? null : toMinutes(hour, minute);
+  if (hourCycle !== 'explicit' && hour <= NOON_HOUR) {
+    return toMinutes(findNextOccurrence(hour, NOON_HOUR, dayPart), minute);
+  }
+  const isAfterMidnight = dayPart >= DAY_PART.evening && hour <= LAST_NIGHT_HOUR;
+  return toMinutes(hour, minute) + (isAfterMidnight ? MINUTES_PER_DAY : 0);
+}
+
+/** When only the end says am or pm: the last such clock time before it. */
+function deriveStartFromEnd({ start, end, endDayPart }: TimePhrase): number | null {
+  if (!end || (end.hourCycle === 'h24' && endDayPart === undefined)) return null;
+  const endMin = getStatedMinute(end, endDayPart);
+  if (endMin === null) return null;
+  const clockMin = toMinutes(start.hour, start.minute);
+  const startMin = findNextOccurrence(clockMin, HALF_DAY_MINUTES, endMin - HALF_DAY_MINUTES);
+  return startMin < 0 ? startMin + MINUTES_PER_DAY : startMin;
+}
+
+function isProbablyPm(hour: number, title: string): boolean {
+  if (hour === NOON_HOUR || hour < FIRST_MORNING_WORD_HOUR) return true;
+  return hour < FIRST_AM_HOUR ? !hasMorningWord(foldLine(title)) : hasEveningWord(foldLine(title));
+}
+
+function guessStart({ start, end }: TimePhrase, title: string): number {
+  const amMin = toMinutes(start.hour % NOON_HOUR, start.minute);
+  const pmMin = amMin + HALF_DAY_MINUTES;
+  // `7:30-16:00` is a day shift, not twenty hours from the evening.
+  const endsBeforePm = end && end.hour > NOON_HOUR && toMinutes(end.hour, end.minute) <= pmMin;
+  return !endsBeforePm && isProbablyPm(start.hour, title) ? pmMin : amMin;
+}
+
+/** The first such clock time after the start. */
+function findEnd(phrase: TimePhrase, startMin: number): number | null {
+  const { end, endDayPart, endDayOffset, durationMin } = phrase;
+  if (!end) return durationMin === undefined ? null : startMin + durationMin;
+  const earliestMin = Math.max(startMin + 1, endDayOffset * MINUTES_PER_DAY);
+  const statedMin = getStatedMinute(end, endDayPart);
+  return statedMin === null
+    ? findNextOccurrence(toMinutes(end.hour, end.minute), HALF_DAY_MINUTES, earliestMin)
+    : findNextOccurrence(statedMin, MINUTES_PER_DAY, earliestMin);
+}
+
+export function resolveTimeRange(
+  phrase: TimePhrase,
+  title: string,
+  flipMeridiem: boolean,
+): TimeRange {
+  const statedMin =
+    getStatedMinute(phrase.start, phrase.startDayPart) ?? deriveStartFromEnd(phrase);
+  const flipMin = flipMeridiem ? HALF_DAY_MINUTES : 0;
+  const startMin = statedMin ?? (guessStart(phrase, title) + flipMin) % MINUTES_PER_DAY;
+  return { startMin, endMin: findEnd(phrase, startMin), isMeridiemGuessed: statedMin === null };
+}
