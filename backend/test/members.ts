@@ -2,6 +2,7 @@
 import { createHash, randomBytes } from 'node:crypto';
 
 export const KIB = 1024;
+export const MIB = 1024 * KIB;
 
 export interface Member {
   roomId: string;

@@ -20,7 +20,10 @@ export class ConnectionDrainService implements BeforeApplicationShutdown {
       response.setHeader('Connection', 'close');
     });
     setInterval(() => server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS).unref();
-    setTimeout(() => server.closeAllConnections(), DRAIN_TIMEOUT_MS).unref();
+    setTimeout(() => {
+      this.logger.warn(`Drain timeout of ${DRAIN_TIMEOUT_MS} ms reached; closing all connections`);
+      server.closeAllConnections();
+    }, DRAIN_TIMEOUT_MS).unref();
     this.logger.log('Shutting down after the requests under way');
   }
 }

@@ -13,7 +13,8 @@ import {
 } from 'class-validator';
 
 function isPostgresUrl(value: string): boolean {
-  return /^postgres(ql)?:\/\//.test(value) && URL.canParse(value);
+  // A Unix socket URL may have credentials and no host, which only `URL` rejects.
+  return /^postgres(ql)?:\/\//.test(value) && URL.canParse(value.replace('@/', '@localhost/'));
 }
 
 function isHost(value: string): boolean {

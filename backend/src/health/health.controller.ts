@@ -8,6 +8,7 @@ import {
   ApiTags,
 } from '@nestjs/swagger';
 import { SkipThrottle } from '@nestjs/throttler';
+import { ApiRateLimitResponse } from '../common/openapi';
 import { HealthService } from './health.service';
 
 class HealthDto {
@@ -32,6 +33,7 @@ export class HealthController {
   @Get('ready')
   @ApiOperation({ summary: 'Readiness' })
   @ApiOkResponse({ description: 'The database answers and is migrated.', type: HealthDto })
+  @ApiRateLimitResponse()
   @ApiServiceUnavailableResponse({ description: 'The database is unavailable or not migrated.' })
   async getReadiness(): Promise<HealthDto> {
     await this.health.assertReady();

@@ -25,6 +25,7 @@ import {
   ApiTags,
 } from '@nestjs/swagger';
 import type { Request, Response } from 'express';
+import { ApiRateLimitResponse } from '../common/openapi';
 import { ENVELOPE_CONTENT_TYPE, readEnvelope } from './envelope';
 import { ID_SCHEMA, type MemberParams, parseId, parseMemberKey } from './ids';
 import { MemberGuard } from './member.guard';
@@ -40,6 +41,7 @@ const ETAG_HEADER = { ETag: { schema: { type: 'string' } } };
 
 @ApiTags('Rooms')
 @ApiParam({ name: 'roomId', schema: ID_SCHEMA })
+@ApiRateLimitResponse()
 @ApiResponse({ status: 503, description: 'The database is unavailable' })
 @Controller('v1/rooms/:roomId')
 export class RoomsController {
