@@ -2,7 +2,7 @@
 import dayjs from 'dayjs';
 import 'dayjs/locale/ko';
 import type { TFunction } from 'i18next';
-import { formatClockTime, MINUTES_PER_DAY } from '@/lib/domain/days';
+import { formatClockTime, formatEndTime, MINUTES_PER_DAY } from '@/lib/domain/days';
 import type { EntryDraft } from '@/lib/domain/entries';
 import type { Language } from '@/lib/domain/language';
 
@@ -28,13 +28,6 @@ export function formatDate(date: string, style: DateStyle, language: Language): 
   return dayjs(date).locale(language).format(DATE_PATTERNS[style][language]);
 }
 
-/** Midnight at the end of the entry's own day is written as 24:00. */
-export function formatEndTime(endMin: number, t: TFunction): string {
-  if (endMin === MINUTES_PER_DAY) return '24:00';
-  const time = formatClockTime(endMin);
-  return endMin > MINUTES_PER_DAY ? t('common.nextDayTime', { time }) : time;
-}
-
 /** `All day`, `15:00` or `14:00–16:00`. */
 export function formatEntryTime(
   { startMin, endMin }: Pick<EntryDraft, 'startMin' | 'endMin'>,
@@ -42,5 +35,7 @@ export function formatEntryTime(
 ): string {
   if (startMin === null) return t('common.allDay');
   const start = formatClockTime(startMin);
-  return endMin === null ? start : `${start}–${formatEndTime(endMin, t)}`;
+  if (endMin === null) return start;
+  const end = formatEndTime(endMin);
+  return `${start}–${endMin > MINUTES_PER_DAY ? t('common.nextDayTime', { time: end }) : end}`;
 }

@@ -51,6 +51,10 @@ export function createRecordingAlarmScheduler(clock: Clock): RecordingAlarmSched
       scheduler.calls.push(`cancel ${alarmId}`);
       scheduler.pending = scheduler.pending.filter(({ id }) => id !== alarmId);
     },
+    async removeAll() {
+      scheduler.calls.push('removeAll');
+      scheduler.pending = [];
+    },
     onOpened: (listener) => emitter.on('opened', listener),
     tapNotification: (date) => emitter.emit('opened', date),
   };

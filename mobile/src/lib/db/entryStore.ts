@@ -41,11 +41,6 @@ export async function listEntries(session: Session, { from, to }: DayRange): Pro
     .orderBy(...TIME_ORDER);
 }
 
-export async function hasAnyEntry(session: Session): Promise<boolean> {
-  const rows = await session.select({ id: entryTable.id }).from(entryTable).limit(1);
-  return rows.length > 0;
-}
-
 /** The dates of the first `limit` undone entries with an alarm, on or after `from`. */
 export async function listAlarmDates(
   session: Session,

@@ -14,6 +14,7 @@ export interface DayRange {
 
 export const MINUTES_PER_HOUR = 60;
 export const MINUTES_PER_DAY = 1440;
+export const NOON_MIN = 720;
 export const DAYS_PER_WEEK = 7;
 export const MINUTE_MS = 60_000;
 export const DAY_MS = MINUTES_PER_DAY * MINUTE_MS;
@@ -97,6 +98,11 @@ export function toInstant(day: DayKey, minute: number): number {
 export function formatClockTime(minute: number): string {
   const minuteOfDay = (minute + MINUTES_PER_DAY) % MINUTES_PER_DAY;
   return `${Math.floor(minuteOfDay / MINUTES_PER_HOUR)}:${padTwoDigits(minuteOfDay % MINUTES_PER_HOUR)}`;
+}
+
+/** As `formatClockTime`, except that the midnight which ends the day is `24:00`. */
+export function formatEndTime(endMin: number): string {
+  return endMin === MINUTES_PER_DAY ? '24:00' : formatClockTime(endMin);
 }
 
 export function toMonthKey(day: DayKey): MonthKey {

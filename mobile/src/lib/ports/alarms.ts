@@ -15,6 +15,8 @@ export interface AlarmScheduler {
   /** Replaces a scheduled alarm with the same `id`. `fireAt` must be in the future. */
   schedule(alarm: Alarm): Promise<void>;
   cancel(alarmId: string): Promise<void>;
+  /** Removes every scheduled and every delivered notification. */
+  removeAll(): Promise<void>;
   /** Reports each tapped notification once, including the one that launched the app. */
   onOpened(listener: (date: DayKey) => void): Unsubscribe;
 }

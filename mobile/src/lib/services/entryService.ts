@@ -1,9 +1,9 @@
 /** Reads and changes entries. Alarms, rooms and widgets follow through the change bus. */
-import * as entryStore from '@/lib/db/entryStore';
-import type { DayRange } from '@/lib/domain/days';
-import type { Entry, EntryDraft } from '@/lib/domain/entries';
 import type { Session } from '@/lib/db/database';
-import type { DayKey } from '@/lib/domain/days';
+import { isDiaryEmpty } from '@/lib/db/diaryPresence';
+import * as entryStore from '@/lib/db/entryStore';
+import type { DayKey, DayRange } from '@/lib/domain/days';
+import type { Entry, EntryDraft } from '@/lib/domain/entries';
 import { entryDraftSchema } from '@/schemas/entry';
 import type { ServiceContext } from './context';
 
@@ -75,7 +75,7 @@ export function createEntryService({ database, platform }: ServiceContext) {
     findEntry: (id: string) => database.read((session) => entryStore.findEntry(session, id)),
     listEntries: (range: DayRange) =>
       database.read((session) => entryStore.listEntries(session, range)),
-    hasAnyEntry: () => database.read(entryStore.hasAnyEntry),
+    isDiaryEmpty: () => database.read(isDiaryEmpty),
     setEntryDone: (id: string, done: boolean) =>
       database.write(['entries'], (session) => patchEntry(session, id, { done })),
     /** Returns the deleted entries, which `restoreEntries` puts back unchanged. */

@@ -1,5 +1,79 @@
-/** The entries screens. */
+/** The quick-entry line, the day's list and Entry Edit. */
 import type { entries as english } from '@/locales/en/entries';
 import type { Translation } from '@/locales/translation';
 
-export const entries: Translation<typeof english> = {};
+export const entries: Translation<typeof english> = {
+  line: {
+    label: '한 줄 적기',
+    placeholder: '한 줄 적어 보세요…',
+    submit: '한 줄 저장',
+    tooLong: '한 줄은 {{limit}}자까지 쓸 수 있는데 지금 {{length}}자예요. 조금 줄여 주세요.',
+    saveFailed:
+      '저장하지 못했지만 적은 내용은 그대로 있어요. 휴대폰의 남은 공간을 확인하고 다시 시도해 주세요.',
+    savedElsewhere: '{{when}}에 적었어요',
+  },
+  chip: {
+    yesterday: '어제 ({{weekday}})',
+    tomorrow: '내일 ({{weekday}})',
+    laterThisWeek: '{{date}}',
+    allDay: '{{when}} · 종일',
+    withAlarm: '{{when}} · 알림 {{time}}',
+    withoutAlarm: '{{when}} · 알림 없음',
+    open: '{{summary}}. 자세히 고치기',
+    flipToAm: '오전?',
+    flipToPm: '오후?',
+  },
+  row: {
+    toggleDone: '완료: {{text}}',
+    hasAlarm: '알림 있음',
+    isPrivate: '함께 보기에서 제외됨',
+  },
+  emptyToday: '오늘은 아직 일정이 없어요. 한 줄로 시작해 보세요.',
+  emptyDay: '이날은 일정이 없어요.',
+  previousDay: '전날',
+  nextDay: '다음 날',
+  firstRun: {
+    title: '첫 페이지',
+    body: '말하듯이 적으면 갈피가 날짜와 시간을 찾아요. 아래 한 줄을 눌러 보세요.',
+    examples: { tomorrow: '내일 3시 치과', weekday: '금요일 12시 반 점심', allDay: '우표 사기' },
+    privacy: '직접 공유하지 않으면 기록은 이 휴대폰에만 남아요.',
+  },
+  edit: {
+    title: '일정 고치기',
+    newTitle: '새 일정',
+    text: '일정 내용',
+    textPlaceholder: '어떤 일정인가요?',
+    date: '날짜',
+    start: '시작',
+    end: '끝',
+    noEnd: '선택 사항',
+    clearEnd: '끝나는 시간 지우기',
+    endsNextDay: '다음 날 끝나요',
+    alarm: '알림',
+    alarmNone: '없음',
+    alarmAtStart: '정시',
+    alarmMinutes: '{{minutes}}분 전',
+    alarmAt: '{{time}}에 울려요',
+    alarmBefore: '{{minutes}}분 전, {{time}}에 울려요',
+    alarmPassed: '이미 지나서 울리지 않아요',
+    alarmDone: '완료해서 울리지 않아요',
+    keepPrivate: '함께 보기에서 빼기',
+    keepPrivateHint: '켜면 바쁜 시간도 보내지 않아요',
+    deleted: '일정을 지웠어요',
+    missingTitle: '없는 일정이에요',
+    missingBody: '이미 지워진 일정이에요. 다른 기록은 그대로 있어요.',
+  },
+  copy: {
+    title: '다른 날에 복사',
+    hint: '같은 일정을 넣을 날을 골라 주세요. 요일을 누르면 이달의 그 요일이 모두 선택돼요.',
+    everyWeekday: '{{weekday}}마다',
+    dayCount_other: '{{count}}개 날짜',
+    confirm_other: '{{count}}개 날짜 선택',
+    copied_other: '{{count}}개 날짜에 복사했어요',
+  },
+  errors: {
+    textRequired: '어떤 일정인지 적어 주세요.',
+    textTooLong: '일정은 {{limit}}자까지 쓸 수 있어요.',
+    endBeforeStart: '끝나는 시간은 시작보다 늦어야 해요',
+  },
+};

@@ -1,0 +1,62 @@
+/** A bottom sheet that is open for as long as it is mounted. */
+import { useEffect, useRef, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import ActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actions-sheet';
+import { useReducedMotion } from 'react-native-reanimated';
+import { Radii, Spacing } from '@/constants/Layout';
+import { useTheme } from '@/contexts/ThemeContext';
+import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
+
+interface SheetProps extends SheetHeaderProps {
+  children: ReactNode;
+  footer?: ReactNode;
+  /** False when the content is a list that scrolls by itself; it then gets no side padding. */
+  isScrollable?: boolean;
+}
+
+export function Sheet({
+  children,
+  footer,
+  isScrollable = true,
+  onClose,
+  ...headerProps
+}: SheetProps) {
+  const { colors } = useTheme();
+  const isMotionReduced = useReducedMotion();
+  const sheetRef = useRef<ActionSheetRef>(null);
+
+  useEffect(() => sheetRef.current?.show(), []);
+
+  return (
+    <ActionSheet
+      ref={sheetRef}
+      onClose={onClose}
+      animated={!isMotionReduced}
+      gestureEnabled
+      drawUnderStatusBar={false}
+      backdropProps={{ accessible: false, focusable: false }}
+      disableElevation
+      overlayColor={colors.scrim}
+      defaultOverlayOpacity={1}
+      containerStyle={{ ...styles.sheet, backgroundColor: colors.sheet }}
+      CustomHeaderComponent={
+        <SheetHeader {...headerProps} onClose={() => sheetRef.current?.hide()} />
+      }
+    >
+      {isScrollable ? (
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+      ) : (
+        children
+      )}
+      {footer && <View style={styles.footer}>{footer}</View>}
+    </ActionSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: { borderTopLeftRadius: Radii.sheet, borderTopRightRadius: Radii.sheet },
+  content: { paddingHorizontal: Spacing.side, paddingBottom: Spacing.lg },
+  footer: { gap: Spacing.sm, paddingHorizontal: Spacing.side, paddingVertical: Spacing.md },
+});

@@ -1,0 +1,20 @@
+/** The basic building blocks of every screen. */
+export { AppText } from './AppText';
+export { Button } from './Button';
+export { ButtonRow } from './ButtonRow';
+export { Card } from './Card';
+export { Chip } from './Chip';
+export { Icon } from './Icon';
+export { IconButton } from './IconButton';
+export { ModalScreen } from './ModalScreen';
+export { Overline, PageTitle } from './PageTitle';
+export { PeriodStepper } from './PeriodStepper';
+export { PillButton } from './PillButton';
+export { Ribbon } from './Ribbon';
+export { Rule } from './Rule';
+export { RuledRow } from './RuledRow';
+export { Screen } from './Screen';
+export { SectionLabel } from './SectionLabel';
+export { Sheet } from './Sheet';
+export { TopBar } from './TopBar';
+export { Touchable } from './Touchable';

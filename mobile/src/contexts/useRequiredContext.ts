@@ -1,0 +1,11 @@
+/** Reads a context that has no meaningful default. */
+import { useContext, type Context } from 'react';
+
+export function useRequiredContext<Value>(
+  context: Context<Value | null>,
+  providerName: string,
+): Value {
+  const value = useContext(context);
+  if (value === null) throw new Error(`This hook requires a ${providerName} above it`);
+  return value;
+}
