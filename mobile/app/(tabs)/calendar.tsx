@@ -1,0 +1,2 @@
+/** Calendar. */
+export { CalendarScreen as default } from '@/components/calendar';

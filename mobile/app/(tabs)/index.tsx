@@ -1,0 +1,2 @@
+/** Today. */
+export { TodayScreen as default } from '@/components/day';

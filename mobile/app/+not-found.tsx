@@ -1,0 +1,2 @@
+/** Any link that matches no route. */
+export { NotFoundScreen as default } from '@/components/feedback';

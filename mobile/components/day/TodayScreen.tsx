@@ -1,0 +1,52 @@
+/** The Today tab: the quick-entry line above today's page. */
+import { useLocalSearchParams, useRouter } from 'expo-router';
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DayPhotos, MemoryCards } from '@/components/diary';
+import { AlarmBanner, EntryList, QuickEntry, type QuickEntryHandle } from '@/components/entries';
+import { QueryFallback } from '@/components/feedback';
+import { CloseDayPrompt } from '@/components/summary';
+import { Screen } from '@/components/ui';
+import { useToday } from '@/hooks/useClock';
+import { useIsDiaryEmpty } from '@/hooks/useEntries';
+import { DayTitle } from './DayTitle';
+import { FirstRunPage } from './FirstRunPage';
+
+export function TodayScreen() {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const today = useToday();
+  const emptyDiaryQuery = useIsDiaryEmpty();
+  const quickEntryRef = useRef<QuickEntryHandle>(null);
+  // A widget's pencil opens `galpi:///?compose=1`.
+  const { compose } = useLocalSearchParams<{ compose?: string }>();
+
+  useEffect(() => {
+    if (compose === undefined) return;
+    quickEntryRef.current?.focus();
+    router.setParams({ compose: undefined });
+  }, [compose, router]);
+
+  function renderPage() {
+    if (!emptyDiaryQuery.isSuccess) return <QueryFallback query={emptyDiaryQuery} />;
+    if (emptyDiaryQuery.data)
+      return <FirstRunPage onTryLine={(line) => quickEntryRef.current?.focus(line)} />;
+    return (
+      <>
+        <EntryList date={today} emptyText={t('entries.emptyToday')} />
+        <DayPhotos date={today} />
+        <CloseDayPrompt today={today} />
+        <MemoryCards today={today} />
+      </>
+    );
+  }
+
+  return (
+    <Screen isTab>
+      <DayTitle date={today} />
+      <QuickEntry ref={quickEntryRef} date={today} />
+      <AlarmBanner />
+      {renderPage()}
+    </Screen>
+  );
+}

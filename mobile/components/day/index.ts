@@ -1,0 +1,3 @@
+/** The pages of a single day. */
+export { DayDetailScreen } from './DayDetailScreen';
+export { TodayScreen } from './TodayScreen';

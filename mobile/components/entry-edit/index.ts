@@ -1,0 +1,3 @@
+/** Entry Edit. */
+export { EntryEditor } from './EntryEditor';
+export { StoredEntryEditor } from './StoredEntryEditor';

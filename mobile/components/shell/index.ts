@@ -1,0 +1,4 @@
+/** What surrounds the screens. */
+export { AppRoot } from './AppRoot';
+export { RouteErrorBoundary } from './RouteErrorBoundary';
+export { TabBar } from './TabBar';
