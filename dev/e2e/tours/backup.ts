@@ -1,0 +1,2 @@
+/** Tours of the backup screens. */
+export const BACKUP_TOURS = {};

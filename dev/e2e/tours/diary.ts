@@ -1,0 +1,2 @@
+/** Tours of the diary screens. */
+export const DIARY_TOURS = {};

@@ -1,0 +1,2 @@
+/** Tours of the rooms screens. */
+export const ROOM_TOURS = {};

@@ -1,0 +1,2 @@
+/** Tours of the summary screens. */
+export const SUMMARY_TOURS = {};

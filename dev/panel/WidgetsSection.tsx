@@ -1,0 +1,4 @@
+/** Shows the widgets' content. */
+export function WidgetsSection() {
+  return null;
+}

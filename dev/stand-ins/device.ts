@@ -1,0 +1,27 @@
+/** A clock that can be set, a lifecycle that follows the tab, and the browser's locale. */
+import { DAYS_PER_WEEK } from '@/lib/domain/days';
+import { deviceLocale } from '@/lib/platform/device';
+import type { Clock, DeviceLocale } from '@/lib/ports/device';
+import { createManualLifecycle } from '@/test/doubles/device';
+import { devState } from './devState';
+
+export const devClock: Clock = { now: () => Date.now() + devState.get().clockOffsetMs };
+
+export const devLifecycle = createManualLifecycle();
+
+document.addEventListener('visibilitychange', () => {
+  if (document.hidden) devLifecycle.enterBackground();
+  else devLifecycle.enterForeground();
+});
+
+export const browserLocale: DeviceLocale = {
+  ...deviceLocale,
+  // In a browser, expo-localization passes on Intl's numbering, where Monday is 1 and Sunday 7.
+  getFirstWeekday: () => (deviceLocale.getFirstWeekday() + 1) % DAYS_PER_WEEK,
+};
+
+/** Acts as if the owner changed the time in the system settings and came back. */
+export function setDevTime(instant: number): void {
+  devState.update({ clockOffsetMs: instant - Date.now() });
+  devLifecycle.enterForeground();
+}
