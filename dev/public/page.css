@@ -51,10 +51,6 @@ body {
   display: grid;
 }
 
-.dev-panel {
-  display: none;
-}
-
 @media (min-width: 780px) {
   html {
     background: #ddd8cf;
@@ -67,7 +63,6 @@ body {
     contain: strict;
   }
   .dev-panel {
-    display: block;
     position: fixed;
     inset: 0 auto 0 calc(50% + 52px);
     width: 318px;
