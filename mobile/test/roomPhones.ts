@@ -1,12 +1,12 @@
 /** Test phones that share one relay, and the steps that their owners take. */
 import { openEnvelope } from '@/lib/domain/rooms/envelope';
-import { parseInviteCode } from '@/lib/domain/rooms/inviteCode';
-import { deriveRoomId, type Invite } from '@/lib/domain/rooms/keys';
+import { deriveRoomId } from '@/lib/domain/rooms/keys';
 import type { RoomIdentity } from '@/lib/domain/rooms/room';
 import { formatTimeRange } from '@/lib/domain/rooms/timeLabels';
 import { getWeekStart, MONDAY, type DayKey } from '@/lib/domain/days';
 import type { RoomRelay } from '@/lib/ports/rooms';
 import { createRoomDoubles, type RelayRequest } from './doubles/rooms';
+import { requireInvite } from './roomBuilders';
 import { startTestPhone, type TestPhone } from './testPhone';
 
 export interface SharedRoom {
@@ -18,12 +18,6 @@ export function startPhoneOnRelay(server: RoomRelay): Promise<TestPhone> {
   return startTestPhone((platform) => {
     platform.rooms = createRoomDoubles(server);
   });
-}
-
-export function requireInvite(code: string): Invite {
-  const invite = parseInviteCode(code);
-  if ('problem' in invite) throw new Error(`Invalid invite code: ${invite.problem}`);
-  return invite;
 }
 
 /** Creates a room, confirms its Share Preview and waits for the upload. */

@@ -3,7 +3,7 @@ import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { base64 } from '@scure/base';
 import { DAY_MS } from '@/lib/domain/days';
-import { MAX_ENVELOPE_BYTES, readSequence } from '@/lib/domain/rooms/envelope';
+import { hasValidSize, MAX_ENVELOPE_BYTES, readSequence } from '@/lib/domain/rooms/envelope';
 import { deriveMemberId } from '@/lib/domain/rooms/keys';
 import { MAX_MEMBERS, RELAY_RETENTION_DAYS } from '@/lib/domain/rooms/room';
 import type { Clock } from '@/lib/ports/device';
@@ -66,7 +66,7 @@ export function createTableRelay(table: BlobTable, clock: Clock): RoomRelay {
     async putBlob(roomId, memberId, ciphertext, memberSecret) {
       authenticateMember(roomId, memberId, memberSecret);
       if (ciphertext.length > MAX_ENVELOPE_BYTES) throw new RelayStatusError(RELAY_STATUS.tooLarge);
-      const sequence = readSequence(ciphertext);
+      const sequence = hasValidSize(ciphertext) ? readSequence(ciphertext) : null;
       if (sequence === null) throw new RelayStatusError(RELAY_STATUS.badRequest);
       const refusal = findPutRefusal(listUnexpiredRows(roomId), memberId, sequence);
       if (refusal !== null) throw new RelayStatusError(refusal);
@@ -81,10 +81,7 @@ export function createTableRelay(table: BlobTable, clock: Clock): RoomRelay {
       if (liveRows.length === 0) throw new RelayStatusError(RELAY_STATUS.roomNotFound);
       const etag = computeEtag(liveRows);
       if (etag === knownEtag) return 'notModified';
-      const blobs = liveRows.map(({ memberId, ciphertext }) => ({
-        memberId,
-        ciphertext: base64.decode(ciphertext),
-      }));
+      const blobs = liveRows.map(({ memberId, ciphertext }) => ({ memberId, ciphertext }));
       return { blobs, etag };
     },
 

@@ -1,5 +1,5 @@
 /** The ports for View Together. */
-import type { MemberBlob } from '@/lib/domain/rooms/members';
+import type { MemberBlob } from '@/lib/domain/rooms/memberBlob';
 import type { Unsubscribe } from './device';
 
 export interface RoomSnapshot {

@@ -61,9 +61,13 @@ export function sealEnvelope(
   return envelope;
 }
 
-/** The sequence number, not yet authenticated; null for an invalid size, version or number. */
+export function hasValidSize(envelope: Uint8Array): boolean {
+  return ENVELOPE_SIZES.includes(envelope.length);
+}
+
+/** Reads the first 9 bytes only, unauthenticated. Null for an invalid version or number. */
 export function readSequence(envelope: Uint8Array): number | null {
-  if (!ENVELOPE_SIZES.includes(envelope.length) || envelope[0] !== VERSION) return null;
+  if (envelope.length < NONCE_OFFSET || envelope[0] !== VERSION) return null;
   const view = new DataView(envelope.buffer, envelope.byteOffset);
   const sequence = Number(view.getBigUint64(SEQUENCE_OFFSET));
   return Number.isSafeInteger(sequence) ? sequence : null;
@@ -71,7 +75,7 @@ export function readSequence(envelope: Uint8Array): number | null {
 
 /** The padded plaintext, or null when the envelope is malformed or fails authentication. */
 export function openEnvelope(envelope: Uint8Array, context: EnvelopeContext): Uint8Array | null {
-  if (readSequence(envelope) === null) return null;
+  if (!hasValidSize(envelope) || readSequence(envelope) === null) return null;
   const cipher = createCipher(envelope, context);
   try {
     // Copied to offset 0: the cipher processes aligned input by words instead of by bytes.

@@ -1,15 +1,10 @@
 /** The other members of a room, and how a fetch updates them. */
-import { openEnvelope, readSequence } from './envelope';
 import type { Invite } from './keys';
+import { openBlob, readBlobSequence, type MemberBlob } from './memberBlob';
 import { decodePayload, toSchedule } from './payload';
 import type { Block, Schedule } from './room';
 
 export const SELF_COLOR_INDEX = 0;
-
-export interface MemberBlob {
-  memberId: string;
-  ciphertext: Uint8Array;
-}
 
 export interface MemberSummary {
   id: string;
@@ -31,8 +26,8 @@ type RoomAccess = Invite & { roomId: string };
 type BlobContent = Pick<Member, 'sequence' | 'header' | 'blocks'>;
 
 /** True for a replay, and for the blob that `member` was read from. Neither is decrypted. */
-function isKnownBlob({ ciphertext }: MemberBlob, member: MemberSummary): boolean {
-  const sequence = readSequence(ciphertext);
+function isKnownBlob(blob: MemberBlob, member: MemberSummary): boolean {
+  const sequence = readBlobSequence(blob);
   if (sequence === null || member.sequence === null) return false;
   return sequence < member.sequence || (sequence === member.sequence && member.header !== null);
 }
@@ -40,9 +35,9 @@ function isKnownBlob({ ciphertext }: MemberBlob, member: MemberSummary): boolean
 function readBlob(blob: MemberBlob, access: RoomAccess, stored?: MemberSummary): BlobContent {
   const unreadable = { sequence: stored?.sequence ?? null, header: null, blocks: [] };
   if (stored && isKnownBlob(blob, stored)) return unreadable;
-  const plaintext = openEnvelope(blob.ciphertext, { ...access, memberId: blob.memberId });
+  const plaintext = openBlob(blob, access);
   if (!plaintext) return unreadable;
-  const sequence = readSequence(blob.ciphertext);
+  const sequence = readBlobSequence(blob);
   const payload = decodePayload(plaintext, access.kind);
   if (!payload) return { ...unreadable, sequence };
   const { blocks, ...header } = toSchedule(payload);

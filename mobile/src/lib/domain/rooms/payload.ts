@@ -6,7 +6,13 @@ import {
   type RoomPayload,
 } from '@/schemas/roomPayload';
 import { toDisplayText } from './displayText';
-import { MAX_PLAINTEXT_BYTES } from './envelope';
+import {
+  MAX_PLAINTEXT_BYTES,
+  sealEnvelope,
+  type EnvelopeContext,
+  type EnvelopeHeader,
+} from './envelope';
+import type { Invite } from './keys';
 import { SHARE_HORIZON_MS, type Block, type RoomKind, type Schedule } from './room';
 
 type FriendBlock = FriendPayload['blocks'][number];
@@ -35,6 +41,14 @@ export function encodePayload(schedule: Schedule, kind: RoomKind): Uint8Array {
     ...(schedule.retired && { retired: true }),
   };
   return new TextEncoder().encode(JSON.stringify(payload));
+}
+
+export function sealSchedule(
+  schedule: Schedule,
+  context: EnvelopeContext & Invite,
+  header: EnvelopeHeader,
+): Uint8Array {
+  return sealEnvelope(encodePayload(schedule, context.kind), context, header);
 }
 
 export function isTooLargeToSend(schedule: Schedule, kind: RoomKind): boolean {

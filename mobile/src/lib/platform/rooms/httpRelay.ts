@@ -1,17 +1,18 @@
 /** The relay over HTTP. It imports no native module, so it also runs in Node and in a browser. */
 import { bytesToHex } from '@noble/hashes/utils.js';
-import { base64 } from '@scure/base';
 import axios, { HttpStatusCode, type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import type { MemberBlob } from '@/lib/domain/rooms/memberBlob';
 import {
   RELAY_STATUS,
   RelayStatusError,
   RelayTransportError,
   type RoomRelay,
-  type RoomSnapshot,
 } from '@/lib/ports/rooms';
 import { MAX_SNAPSHOT_BYTES, roomSnapshotSchema } from '@/schemas/roomSnapshot';
 
 const REQUEST_TIMEOUT_MS = 10_000;
+// For when JavaScript timers are paused. It is later because it can surface as a network error.
+const NATIVE_TIMEOUT_MS = REQUEST_TIMEOUT_MS + 500;
 // The value is stored and sent back as a header.
 const ETAG_PATTERN = /^[\x21-\x7E]{1,200}$/;
 const SECONDS_PATTERN = /^\d+$/;
@@ -35,13 +36,9 @@ function assertStatus(response: RelayResponse, expectedStatus: number): void {
   throw new RelayStatusError(response.status, seconds === null ? null : Number(seconds) * 1000);
 }
 
-function parseSnapshot(response: RelayResponse): RoomSnapshot {
+function parseBlobs(responseBody: string): MemberBlob[] {
   try {
-    const { blobs } = roomSnapshotSchema.parse(JSON.parse(response.data));
-    return {
-      blobs: blobs.map((blob) => ({ ...blob, ciphertext: base64.decode(blob.ciphertext) })),
-      etag: readHeader(response, 'etag', ETAG_PATTERN),
-    };
+    return roomSnapshotSchema.parse(JSON.parse(responseBody)).blobs;
   } catch {
     throw new RelayTransportError('invalidResponse');
   }
@@ -54,7 +51,7 @@ function buildAuthorization(memberSecret: Uint8Array) {
 export function createHttpRelay(baseUrl: string): RoomRelay {
   const client = axios.create({
     baseURL: baseUrl,
-    timeout: REQUEST_TIMEOUT_MS,
+    timeout: NATIVE_TIMEOUT_MS,
     responseType: 'text',
     maxContentLength: MAX_SNAPSHOT_BYTES,
     maxRedirects: 0,
@@ -110,7 +107,7 @@ export function createHttpRelay(baseUrl: string): RoomRelay {
       });
       if (etag && hasStatus(response, HttpStatusCode.NotModified)) return 'notModified';
       assertStatus(response, HttpStatusCode.Ok);
-      return parseSnapshot(response);
+      return { blobs: parseBlobs(response.data), etag: readHeader(response, 'etag', ETAG_PATTERN) };
     },
 
     async deleteBlob(roomId, memberId, memberSecret) {

@@ -2,8 +2,8 @@
 import type { ChangeTopic } from '@/lib/db/changes';
 import { listMemberSummaries, saveMembers } from '@/lib/db/roomMemberStore';
 import { findRoomByMemberId, updateRoom } from '@/lib/db/roomStore';
-import { openEnvelope, readSequence } from '@/lib/domain/rooms/envelope';
-import { findRetiredBy, listMemberUpdates, type MemberBlob } from '@/lib/domain/rooms/members';
+import { openBlob, readBlobSequence, type MemberBlob } from '@/lib/domain/rooms/memberBlob';
+import { findRetiredBy, listMemberUpdates } from '@/lib/domain/rooms/members';
 import type { Room } from '@/lib/domain/rooms/room';
 import { RELAY_STATUS, type RoomRelay, type RoomSnapshot } from '@/lib/ports/rooms';
 import { hasStatus, requireRelay } from './relayFailures';
@@ -24,13 +24,12 @@ async function requestSnapshot(
 
 /** Detects a relay that has lost the member's last upload or holds another one. */
 function checkOwnBlob(room: Room, blobs: MemberBlob[], roomKey: Uint8Array): Partial<Room> {
-  const { id: roomId, memberId } = room;
-  const envelope = blobs.find((blob) => blob.memberId === memberId)?.ciphertext;
-  if (!envelope) return room.status === 'active' ? { needsUpload: true } : {};
-  const sequence = readSequence(envelope) ?? 0;
+  const ownBlob = blobs.find((blob) => blob.memberId === room.memberId);
+  if (!ownBlob) return room.status === 'active' ? { needsUpload: true } : {};
+  const sequence = readBlobSequence(ownBlob) ?? 0;
   if (sequence === room.sequence) return {};
   // An unauthenticated number could exhaust the sequence range.
-  const isAhead = sequence > room.sequence && openEnvelope(envelope, { roomKey, roomId, memberId });
+  const isAhead = sequence > room.sequence && openBlob(ownBlob, { roomKey, roomId: room.id });
   return isAhead ? { needsUpload: true, sequence } : { needsUpload: true };
 }
 

@@ -1,7 +1,7 @@
 /** Seals and uploads what a room should hold now. */
 import { deleteRoom, findRoomByMemberId, updateRoom } from '@/lib/db/roomStore';
-import { getNextSequence, NONCE_BYTES, sealEnvelope } from '@/lib/domain/rooms/envelope';
-import { encodePayload } from '@/lib/domain/rooms/payload';
+import { getNextSequence, NONCE_BYTES } from '@/lib/domain/rooms/envelope';
+import { sealSchedule } from '@/lib/domain/rooms/payload';
 import type { UploadRecord } from '@/lib/domain/rooms/room';
 import { RELAY_STATUS } from '@/lib/ports/rooms';
 import type { Credentials } from './credentialStore';
@@ -52,9 +52,9 @@ export async function publishRoom(
   const reservation = await reserveUpload(context, memberId);
   if (!reservation) return;
   const { room, schedule, record, sequence } = reservation;
-  const envelope = sealEnvelope(
-    encodePayload(schedule, room.kind),
-    { roomKey, roomId: room.id, memberId },
+  const envelope = sealSchedule(
+    schedule,
+    { kind: room.kind, roomKey, roomId: room.id, memberId },
     { sequence, nonce: context.platform.random.generateBytes(NONCE_BYTES) },
   );
   try {
