@@ -12,6 +12,7 @@ export const entryDraftSchema = z
     text: z
       .string()
       .normalize('NFC')
+      .overwrite((text) => text.replace(/\s+/g, ' '))
       .trim()
       .min(1, 'textRequired')
       .refine((text) => countCharacters(text) <= MAX_LINE_LENGTH, 'textTooLong'),

@@ -23,6 +23,9 @@ export function EntryTextField() {
       onChangeText={setValue}
       error={errorKey && errorMessage}
       autoFocus={value === ''}
+      multiline
+      scrollEnabled={false}
+      blurOnSubmit
       enterKeyHint="done"
       autoComplete="off"
       style={styles.input}
@@ -31,5 +34,5 @@ export function EntryTextField() {
 }
 
 const styles = StyleSheet.create({
-  input: { minHeight: Sizes.row, marginTop: Spacing.sm },
+  input: { minHeight: Sizes.row, marginTop: Spacing.sm, paddingVertical: 10 },
 });

@@ -54,7 +54,7 @@ export function ToastHost() {
       config={TOAST_CONFIG}
       type="message"
       position="bottom"
-      bottomOffset={Spacing.xl}
+      bottomOffset={Spacing.side}
       avoidKeyboard={false}
     />
   );

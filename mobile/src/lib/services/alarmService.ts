@@ -59,8 +59,13 @@ export function createAlarmService(context: ServiceContext) {
       // The permission prompt may have been open while `fireAt` passed.
       if (isSameAlarm(scheduledAlarms.get(alarm.id), alarm) || alarm.fireAt <= clock.now())
         continue;
-      await scheduler.schedule(alarm);
-      scheduledAlarms.set(alarm.id, alarm);
+      try {
+        await scheduler.schedule(alarm);
+        scheduledAlarms.set(alarm.id, alarm);
+      } catch (error) {
+        // One refused alarm must not silence the later ones. The next run tries it again.
+        platform.logger.logError('schedule an alarm', error);
+      }
     }
   }
 

@@ -28,8 +28,6 @@ export const entries = {
   },
   emptyToday: 'Nothing planned today. Write a line to begin.',
   emptyDay: 'Nothing planned for this day.',
-  previousDay: 'Previous day',
-  nextDay: 'Next day',
   firstRun: {
     title: 'Your first page',
     body: 'Write it the way you’d say it, and Galpi finds the day and the time. Tap a line to try it.',

@@ -30,8 +30,6 @@ export const entries: Translation<typeof english> = {
   },
   emptyToday: '오늘은 아직 일정이 없어요. 한 줄로 시작해 보세요.',
   emptyDay: '이날은 일정이 없어요.',
-  previousDay: '전날',
-  nextDay: '다음 날',
   firstRun: {
     title: '첫 페이지',
     body: '말하듯이 적으면 갈피가 날짜와 시간을 찾아요. 아래 한 줄을 눌러 보세요.',
@@ -65,7 +63,7 @@ export const entries: Translation<typeof english> = {
   },
   copy: {
     title: '다른 날에 복사',
-    hint: '같은 일정을 넣을 날을 골라 주세요. 요일을 누르면 이달의 그 요일이 모두 선택돼요.',
+    hint: '같은 일정을 넣을 날을 골라 주세요. 요일을 누르면 이달에 남은 그 요일이 모두 선택돼요.',
     everyWeekday: '{{weekday}}마다',
     dayCount_other: '{{count}}개 날짜',
     confirm_other: '{{count}}개 날짜 선택',
