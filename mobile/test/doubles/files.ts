@@ -1,5 +1,5 @@
 /** The file store on a real directory. */
-import { existsSync } from 'node:fs';
+import { existsSync, statSync } from 'node:fs';
 import { copyFile, mkdir, open, readdir, rm } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
@@ -16,8 +16,10 @@ export function createNodeFileStore(rootDirectory: string): FileStore {
   return {
     resolveUri: async (path) => pathToFileURL(resolvePath(path)).href,
     exists: async (path) => existsSync(resolvePath(path)),
-    listDirectory: async (path) =>
-      existsSync(resolvePath(path)) ? readdir(resolvePath(path)) : [],
+    async listDirectory(path) {
+      const stats = statSync(resolvePath(path), { throwIfNoEntry: false });
+      return stats?.isDirectory() ? readdir(resolvePath(path)) : [];
+    },
     remove: (path) => rm(resolvePath(path), { recursive: true, force: true }),
     copyFile: async (sourceUri, destination) =>
       copyFile(fileURLToPath(sourceUri), await prepareDestination(destination)),

@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import type { Session } from './database';
 
-type AppStateKey = 'photoDirectory' | 'pendingSettings';
+type AppStateKey = 'photoDirectory' | 'pendingSettings' | 'pendingWipe';
 
 const appStateTable = sqliteTable('app_state', {
   key: text('key').$type<AppStateKey>().primaryKey(),
@@ -24,4 +24,8 @@ export async function setAppState(
     .insert(appStateTable)
     .values({ key, value })
     .onConflictDoUpdate({ target: appStateTable.key, set: { value } });
+}
+
+export async function deleteAppState(session: Session, key: AppStateKey): Promise<void> {
+  await session.delete(appStateTable).where(eq(appStateTable.key, key));
 }

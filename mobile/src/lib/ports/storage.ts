@@ -41,10 +41,11 @@ export interface FileStore {
   /** A URI that image views, the share sheet and `openReader` accept. Never store it. */
   resolveUri(path: FilePath): Promise<string>;
   exists(path: FilePath): Promise<boolean>;
-  /** Names of the direct children; empty when the directory does not exist. */
+  /** Names of the direct children; empty when `path` is missing or a file. */
   listDirectory(path: FilePath): Promise<string[]>;
   /** Creates parent directories and replaces an existing file. */
   copyFile(sourceUri: string, destination: FilePath): Promise<void>;
+  /** `uri` comes from `resolveUri`. Copy an Android `content://` file first: it may not seek. */
   openReader(uri: string): Promise<FileReadHandle>;
   /** Creates parent directories and replaces an existing file. */
   openWriter(path: FilePath): Promise<FileWriteHandle>;
