@@ -15,6 +15,6 @@ const networkMonitor: NetworkMonitor = {
 };
 
 export function createRoomPorts(): RoomPorts {
-  const relayUrl = parseRelayUrl(process.env.EXPO_PUBLIC_RELAY_URL, __DEV__);
+  const relayUrl = parseRelayUrl(process.env.EXPO_PUBLIC_RELAY_URL, { isDevelopment: __DEV__ });
   return { relay: relayUrl === null ? null : createHttpRelay(relayUrl), network: networkMonitor };
 }
