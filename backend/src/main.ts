@@ -7,12 +7,13 @@ import type { AddressInfo } from 'node:net';
 import { AppModule } from './app.module';
 import { runCommand, STARTUP_OPTIONS } from './common/command';
 import { configureHttp } from './common/http';
+import { HttpAdapter } from './common/http.adapter';
 import { createLogger } from './common/logging';
 import { serveOpenApi } from './common/openapi';
 import type { SettingsService } from './config/settings';
 
 async function startRelay(): Promise<void> {
-  const app = await NestFactory.create<NestExpressApplication>(AppModule, {
+  const app = await NestFactory.create<NestExpressApplication>(AppModule, new HttpAdapter(), {
     ...STARTUP_OPTIONS,
     // A body parser is middleware, so it would buffer the body before the guards have run.
     bodyParser: false,

@@ -30,7 +30,7 @@ export function startRelayInstance(
   if (!existsSync(MAIN_SCRIPT)) {
     throw new Error('The relay is not built: run `npm run build -w backend`');
   }
-  return startServerProcess([MAIN_SCRIPT], {
+  return startServerProcess(MAIN_SCRIPT, {
     ...BASE_ENVIRONMENT,
     ...env,
     DATABASE_URL: databaseUrl,

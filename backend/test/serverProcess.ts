@@ -12,10 +12,10 @@ export interface ServerProcess {
 }
 
 export async function startServerProcess(
-  nodeArguments: string[],
+  scriptPath: string,
   env: Environment,
 ): Promise<ServerProcess> {
-  const child = spawn(process.execPath, nodeArguments, { env: { ...process.env, ...env } });
+  const child = spawn(process.execPath, [scriptPath], { env: { ...process.env, ...env } });
   const exitCode = new Promise<number | null>((resolve) => child.once('close', resolve));
   let output = '';
 

@@ -1,11 +1,8 @@
-/** Express and HTTP server options: security headers, CORS, proxy trust and timeouts. */
+/** Express options and middleware: proxy trust, security headers and CORS. */
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import helmet from 'helmet';
 import type { SettingsService } from '../config/settings';
 
-const REQUEST_TIMEOUT_MS = 30_000;
-/** Above the usual 60 s idle timeout of proxies, so that none reuses a closing connection. */
-const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 const PREFLIGHT_MAX_AGE_SECONDS = 7200;
 
 export function configureHttp(app: NestExpressApplication, settings: SettingsService): void {
@@ -23,9 +20,4 @@ export function configureHttp(app: NestExpressApplication, settings: SettingsSer
       maxAge: PREFLIGHT_MAX_AGE_SECONDS,
     });
   }
-
-  const server = app.getHttpServer();
-  server.headersTimeout = REQUEST_TIMEOUT_MS;
-  server.requestTimeout = REQUEST_TIMEOUT_MS;
-  server.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
 }
