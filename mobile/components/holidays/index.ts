@@ -1,0 +1,2 @@
+/** Holidays in Settings. */
+export { HolidayCountryRow } from './HolidayCountryRow';
