@@ -1,2 +1,56 @@
-/** The ai screens. */
-export const ai = {};
+/** The AI key screen, and the causes of a failed request. */
+export const ai = {
+  title: 'AI key',
+  hint: 'Optional. Summaries work without one.',
+  notSet: 'Not set',
+  heading: 'Smoother sentences',
+  introduction:
+    'Summaries work without a key. With your own Gemini or Claude key, the same facts read more naturally.',
+  provider: 'Provider',
+  key: 'API key',
+  keyPlaceholder: 'Paste your key',
+  keySource: {
+    gemini: 'Create a key in Google AI Studio. Google’s terms and prices apply.',
+    claude: 'Create a key in the Claude Console. Anthropic’s terms and prices apply.',
+  },
+  test: 'Test key',
+  testPassed: 'The key works.',
+  testFailed: 'The saved key couldn’t be read. Replace it and try again.',
+  saved: 'Key saved.',
+  replace: 'Replace key',
+  remove: {
+    action: 'Remove key',
+    title: 'Remove the key?',
+    body: 'It will be erased from this phone. Saved summaries stay, and new ones are written on this phone.',
+    confirm: 'Remove',
+  },
+  disclosure: {
+    title: 'What is sent',
+    sent: 'Titles and times of done entries, and the number of photos',
+    sentHint: 'Only when you write a summary or a retrospective',
+    neverSent: 'Photos, captions, memos and entries that aren’t done',
+    neverSentHint: 'Never sent',
+    storage: 'The key stays in this phone’s secure storage and goes only to its own provider.',
+  },
+  errors: {
+    keyRequired: 'Paste a key first.',
+    keyMalformed: 'That doesn’t look like a key. Copy it again, without any other text.',
+    wrongProvider: 'This key is for another service, so it won’t be sent to {{provider}}.',
+  },
+  fallback: '{{cause}} The plain version was saved instead.',
+  failures: {
+    invalidKey: '{{provider}} didn’t accept the key. Check that it was copied in full.',
+    accessDenied: '{{provider}} denied access. Check the key’s billing and region.',
+    rateLimited: 'The key has reached its {{provider}} usage limit. Try again later.',
+    modelUnavailable: '{{provider}} has no suitable model for this key.',
+    serverError: '{{provider}} is having trouble. Try again later.',
+    refused: '{{provider}} declined to answer.',
+    truncated: '{{provider}}’s answer was cut off.',
+    emptyAnswer: '{{provider}}’s answer was empty.',
+    invalidResponse: '{{provider}}’s answer couldn’t be read.',
+    network: '{{provider}} couldn’t be reached. Check your connection.',
+    timeout: '{{provider}} didn’t answer within 10 seconds.',
+    unsupportedTime: '{{provider}} mentioned a time that isn’t in your records.',
+    unsupportedCount: '{{provider}} mentioned a number that isn’t in your records.',
+  },
+};

@@ -1,6 +1,7 @@
 /** The summaries services. */
 import type { ServiceContext } from '@/lib/services/context';
+import { createAiKeyService } from './aiKeyService';
 
 export function createSummaryServices(context: ServiceContext) {
-  return { context };
+  return { aiKey: createAiKeyService(context), start: () => () => {} };
 }

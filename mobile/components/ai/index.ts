@@ -1,0 +1,2 @@
+/** The AI key in Settings. */
+export { AiKeyRow } from './AiKeyRow';
