@@ -32,15 +32,16 @@ export function createWipeService({ database, platform, secrets, settings }: Ser
     }
   }
 
-  // The database goes last, because it holds the marker by which a killed wipe is resumed.
+  // Files go before the stores, whose own writes need free space. The database goes last, because
+  // it holds the marker by which a killed wipe is resumed.
   const steps: Record<string, () => Promise<void>> = {
     'remove notifications': () => platform.alarms.removeAll(),
-    'remove secrets': removeSecrets,
     'remove photos': removePhotos,
     'remove exported backup': () => files.remove(EXPORT_DIRECTORY),
     'remove picked backup': () => files.remove(IMPORT_DIRECTORY),
     'clear image caches': () => platform.backup.clearImageCaches(),
     'clear cache directory': clearCacheDirectory,
+    'remove secrets': removeSecrets,
     'clear settings': settings.clearSettings,
     'recreate database': () => database.recreate(),
   };
