@@ -1,9 +1,9 @@
 /** Chooses the date of a line among its date tokens. */
 import { getWeekday } from '@/lib/domain/days';
-import { includeAttachingWords, isAdjacent, isHangulAt } from './context';
+import { isAdjacent, skipLeadingWords, skipTrailingWords } from './context';
 import { KOREAN_CONTEXT } from './ko/context';
-import { compileForward, matchesAt, regex, skipForward } from './patterns';
-import type { DateToken, ScannedLine, Span } from './tokens';
+import { anyOf, createForwardSkip, createForwardTest, regex } from './patterns';
+import type { DateToken, ScannedLine, Span, Token } from './tokens';
 
 /** Adjacent tokens that name one day, such as `Fri, Mar 5`. `token` is the one that counts. */
 export interface DatePhrase extends Span {
@@ -14,10 +14,16 @@ const FORM_SCORES = { numeric: 1, relative: 1, dayOfMonth: 0, weekday: 0, weekda
 const ATTACHED_SCORE = 2;
 const JOINED_SCORE = -10;
 
-const RECURRENCE = compileForward(KOREAN_CONTEXT.recurrence);
-const RANGE_DASH = compileForward(' ?[~-] ?');
-const RANGE_JOINER = compileForward(' ?(?:[~-]|부터|에서|to|until|till|through|thru) ?');
-const LAST_DAY = compileForward(regex`[~-]\d`);
+const isSyllableAt = createForwardTest('[가-힣]');
+const mayContinueAt = createForwardTest(anyOf(KOREAN_CONTEXT.recurrence, ' ?[~-]'));
+const hasRecurrenceAfter = createForwardTest(KOREAN_CONTEXT.recurrence);
+const hasLastDayAfter = createForwardTest(regex`[~-]\d`);
+const skipRangeDash = createForwardSkip(' ?[~-] ?');
+const skipRangeJoiner = createForwardSkip(' ?(?:[~-]|부터|에서|to|until|till|through|thru) ?');
+
+function isDateToken(token: Token): token is DateToken {
+  return token.kind === 'date';
+}
 
 function isWeekday({ form }: DateToken): boolean {
   return form === 'weekday' || form === 'weekdayLabel';
@@ -35,11 +41,11 @@ function isCovered(index: number, spans: Span[]): boolean {
   return spans.some(({ start, end }) => start <= index && index < end);
 }
 
-function listDatePhrases({ text, tokens }: ScannedLine, timeSpans: Span[]): DatePhrase[] {
+function listDatePhrases(text: string, dateTokens: DateToken[], timeSpans: Span[]): DatePhrase[] {
   const phrases: DatePhrase[] = [];
   let last: DatePhrase | undefined;
-  for (const token of tokens) {
-    if (token.kind !== 'date' || isCovered(token.start, timeSpans)) continue;
+  for (const token of dateTokens) {
+    if (isCovered(token.start, timeSpans)) continue;
     if (
       last &&
       isAdjacent(text, last, token) &&
@@ -64,8 +70,9 @@ function isBesideTime(text: string, phrase: DatePhrase, timeSpans: Span[]): bool
 
 function scorePhrase(text: string, phrase: DatePhrase, timeSpans: Span[]): number {
   const formScore = FORM_SCORES[phrase.token.form];
-  const { start, end } = includeAttachingWords(text, phrase);
-  if (isHangulAt(text, end) && !isCovered(end, timeSpans)) return formScore + JOINED_SCORE;
+  const start = skipLeadingWords(text, phrase.start);
+  const end = skipTrailingWords(text, phrase.end);
+  if (isSyllableAt(text, end) && !isCovered(end, timeSpans)) return formScore + JOINED_SCORE;
   const hasAttachingWord = start < phrase.start || end > phrase.end;
   return (
     formScore +
@@ -74,31 +81,47 @@ function scorePhrase(text: string, phrase: DatePhrase, timeSpans: Span[]): numbe
   );
 }
 
-function isJoinedBy(joiner: RegExp, text: string, first: Span, second: Span): boolean {
-  return second.start > first.end && skipForward(joiner, text, first.end) === second.start;
-}
-
 /** The best-scoring date, the first among equals. The last day of a range of days never counts. */
-export function findDatePhrase(line: ScannedLine, timeSpans: Span[]): DatePhrase | undefined {
-  const { text } = line;
-  const candidates = listDatePhrases(line, timeSpans).filter((phrase, index, phrases) => {
-    if (phrase.token.form === 'weekdayLabel') return isBesideTime(text, phrase, timeSpans);
-    const previous = index > 0 && phrases[index - 1];
-    return !previous || !isJoinedBy(RANGE_JOINER, text, previous, phrase);
-  });
-  if (candidates.length <= 1) return candidates[0];
+function chooseDatePhrase(
+  text: string,
+  dateTokens: DateToken[],
+  timeSpans: Span[],
+): DatePhrase | undefined {
+  const candidates = listDatePhrases(text, dateTokens, timeSpans).filter(
+    (phrase, index, phrases) => {
+      if (phrase.token.form === 'weekdayLabel') return isBesideTime(text, phrase, timeSpans);
+      const previousEnd = phrases[index - 1]?.end ?? phrase.start;
+      return previousEnd === phrase.start || skipRangeJoiner(text, previousEnd) !== phrase.start;
+    },
+  );
   const scores = candidates.map((phrase) => scorePhrase(text, phrase, timeSpans));
   return candidates[scores.indexOf(Math.max(...scores))];
 }
 
+export function findDatePhrase(
+  { text, tokens }: ScannedLine,
+  timeSpans: Span[],
+): DatePhrase | undefined {
+  const dateTokens = tokens.filter(isDateToken);
+  const token = dateTokens[0];
+  if (!token) return undefined;
+  return dateTokens.length === 1 &&
+    token.form !== 'weekdayLabel' &&
+    !isCovered(token.start, timeSpans)
+    ? { token, start: token.start, end: token.end }
+    : chooseDatePhrase(text, dateTokens, timeSpans);
+}
+
 /** True when removing the date would lose what the entry cannot hold: `3/5~3/7`, `월요일마다`. */
-export function staysInTitle(line: ScannedLine, phrase: DatePhrase, timeSpans: Span[]): boolean {
-  const { text, tokens } = line;
-  if (phrase.token.staysInTitle)
-    return phrase.token.staysInTitle === 'always' || timeSpans.length === 0;
-  if (!matchesAt(RANGE_DASH, text, phrase.end)) return matchesAt(RECURRENCE, text, phrase.end);
-  if (matchesAt(LAST_DAY, text, phrase.end)) return !isCovered(phrase.end + 1, timeSpans);
-  return tokens.some(
-    (token) => token.kind === 'date' && isJoinedBy(RANGE_DASH, text, phrase, token),
-  );
+export function staysInTitle(
+  { text, tokens }: ScannedLine,
+  { token, end }: DatePhrase,
+  timeSpans: Span[],
+): boolean {
+  if (token.staysInTitle) return token.staysInTitle === 'always' || timeSpans.length === 0;
+  if (!mayContinueAt(text, end)) return false;
+  if (hasRecurrenceAfter(text, end)) return true;
+  if (hasLastDayAfter(text, end)) return !isCovered(end + 1, timeSpans);
+  const lastDayStart = skipRangeDash(text, end);
+  return tokens.some((other) => isDateToken(other) && other.start === lastDayStart);
 }

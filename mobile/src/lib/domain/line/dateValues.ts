@@ -44,8 +44,10 @@ export function readDayInMonth(
   monthOffset: number,
   dayOfMonth: number,
 ): DateValue | null {
-  const { year, month } = splitDayKey(`${addMonths(toMonthKey(today), monthOffset)}-01`);
-  return readFullDate(year, month, dayOfMonth);
+  const { year, month } = splitDayKey(today);
+  const yearOffset = Math.floor((month - 1 + monthOffset) / MONTHS_PER_YEAR);
+  const targetMonth = month + monthOffset - yearOffset * MONTHS_PER_YEAR;
+  return readFullDate(year + yearOffset, targetMonth, dayOfMonth);
 }
 
 /** This month's day if it has not passed, else that of the next month that has one. */

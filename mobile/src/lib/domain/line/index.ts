@@ -2,7 +2,7 @@
 import { toDayKey } from '@/lib/domain/days';
 import { MAX_LINE_LENGTH } from '@/lib/domain/entries';
 import { countCharacters } from '@/lib/domain/text';
-import { cleanLine, foldLine } from './normalize';
+import { normalizeLine } from './normalize';
 import { buildAllDayLine, resolveLine, type ParsedLine, type ParseOptions } from './resolver';
 import { scanTokens } from './scanner';
 
@@ -16,17 +16,19 @@ const MAX_NFC_CONTRACTION = 6;
 export function isLineTooLong(line: string): boolean {
   if (line.length * MAX_NFC_EXPANSION <= MAX_LINE_LENGTH) return false;
   if (line.length > MAX_LINE_LENGTH * MAX_NFC_CONTRACTION) return true;
-  return countCharacters(line) > MAX_LINE_LENGTH;
+  return line.normalize('NFC').length > MAX_LINE_LENGTH && countCharacters(line) > MAX_LINE_LENGTH;
 }
 
 /** Reads `line` as typed at the instant `now`. A line that is too long is returned as the title. */
-export function parseLine(line: string, now: number, options: ParseOptions = {}): ParsedLine {
+export function parseLine(line: string, now: number, options?: ParseOptions): ParsedLine {
   const today = toDayKey(now);
-  const { defaultDate = today, flipMeridiem = false } = options;
+  const defaultDate = options?.defaultDate ?? today;
   if (isLineTooLong(line)) return buildAllDayLine(line, defaultDate);
 
-  const typedText = cleanLine(line);
-  const text = foldLine(typedText);
+  const { typedText, text } = normalizeLine(line);
   const tokens = scanTokens(text, today);
-  return resolveLine({ typedText, text, tokens, now, today, defaultDate }, flipMeridiem);
+  return resolveLine(
+    { typedText, text, tokens, now, today, defaultDate },
+    options?.flipMeridiem ?? false,
+  );
 }

@@ -1,4 +1,7 @@
 /** The two forms of a line: cleaned, for the title, and folded, for the rules. */
+import type { ScannedLine } from './tokens';
+
+const UNUSUAL_CHARACTER = /[^ -_a-~가-힣]/;
 
 // Joiners (U+200C, U+200D) are kept outside Latin and Hangul text: they shape emoji and Arabic.
 const INVISIBLE_CHARACTERS =
@@ -16,7 +19,7 @@ const VARIANTS = new RegExp(`[！-～${Object.values(ASCII_VARIANTS).join('')}]`
 const UPPER_CASE_LETTERS = /[A-Z]+/g;
 
 /** Composes `line` (NFC), drops invisible characters and leaves single spaces between words. */
-export function cleanLine(line: string): string {
+function cleanLine(line: string): string {
   return line.replace(INVISIBLE_CHARACTERS, '').normalize('NFC').replace(SPACES, ' ').trim();
 }
 
@@ -27,8 +30,15 @@ function toAscii(variant: string): string {
 }
 
 /** Maps variants to lower-case ASCII. The length is unchanged, so indexes hold in both forms. */
-export function foldLine(text: string): string {
+function foldLine(text: string): string {
   return text
     .replace(VARIANTS, toAscii)
     .replace(UPPER_CASE_LETTERS, (letters) => letters.toLowerCase());
+}
+
+export function normalizeLine(line: string): Pick<ScannedLine, 'typedText' | 'text'> {
+  // Most lines hold only ASCII and composed Hangul, and need no replacements.
+  const isPlain = !UNUSUAL_CHARACTER.test(line) && !line.includes('  ');
+  const typedText = isPlain ? line.trim() : cleanLine(line);
+  return { typedText, text: isPlain ? typedText.toLowerCase() : foldLine(typedText) };
 }

@@ -5,7 +5,7 @@ import { ENGLISH_CONTEXT } from './en/context';
 import { KOREAN_CONTEXT, WORD_END as KOREAN_WORD_END } from './ko/context';
 import { WEEKDAYS as KOREAN_WEEKDAYS } from './ko/words';
 import { anyOf, regex } from './patterns';
-import { NUMERAL, type Rule } from './tokens';
+import type { Rule } from './tokens';
 
 const NUMBER = regex`(\d{1,2})`;
 const NUMBER_END = regex`(?![.:/]?\d|,\d{3}|%)`;
@@ -20,44 +20,49 @@ export const NUMERIC_RULES: Rule[] = [
   },
   {
     // 15:00, 15:00:00, 15:00시
-    firstWords: [NUMERAL],
-    pattern: regex`(?=\d+:)${NO_RATIO_LABEL}${NUMBER}:(\d\d)(?::\d\d)?(?![.:]?\d)(?:[시분]${KOREAN_WORD_END})?`,
-    read: ([, hour, minute]) => readClock(hour, Number(minute), 'marked'),
+    afterNumeral: [':'],
+    pattern: regex`${NO_RATIO_LABEL}${NUMBER}:(\d\d)(?::\d\d)?(?![.:]?\d)(?:[시분]${KOREAN_WORD_END})?`,
+    read: ({ 1: hour, 2: minute }) => readClock(hour, Number(minute), 'marked'),
   },
   {
     // 3/5, 3/5일
-    firstWords: [NUMERAL],
-    pattern: regex`(?=\d+/)${NO_RATIO_LABEL}${NUMBER}/${NUMBER}${NUMBER_END}${NO_FRACTION_UNIT}(?:일${KOREAN_WORD_END})?`,
-    read: ([, month, day], today) => readMonthDay(today, Number(month), Number(day)),
+    afterNumeral: ['/'],
+    pattern: regex`${NO_RATIO_LABEL}${NUMBER}/${NUMBER}${NUMBER_END}${NO_FRACTION_UNIT}(?:일${KOREAN_WORD_END})?`,
+    read: ({ 1: month, 2: day }, today) => readMonthDay(today, Number(month), Number(day)),
   },
   {
     // 2027-03-05, 2027/3/5, 2027. 3. 5., and the date of 2027-03-05T14:00
-    firstWords: [NUMERAL],
+    afterNumeral: ['-', '/', '.'],
     pattern: regex`(?=\d{4})${NO_RATIO_LABEL}(\d{4})([-/.]) ?${NUMBER}\2 ?${NUMBER}(?!\2?\d)(?:t(?=\d)|\.)?`,
-    read: ([, year, , month, day]) => readFullDate(Number(year), Number(month), Number(day)),
+    read: ({ 1: year, 3: month, 4: day }) => readFullDate(Number(year), Number(month), Number(day)),
   },
   {
     // 3/5/2027, 3-5-2027, 3/5/27
-    firstWords: [NUMERAL],
+    afterNumeral: ['-', '/'],
     pattern: regex`${NUMBER}([-/])${NUMBER}\2(\d{4}|(?<=/)[2-9]\d)(?!\2?\d)`,
-    read: ([, month, , day, year]) => readFullDate(Number(year), Number(month), Number(day)),
+    read: ({ 1: month, 3: day, 4: year }) => readFullDate(Number(year), Number(month), Number(day)),
   },
   {
     // 3.5(금): only the weekday tells it from a decimal.
-    firstWords: [NUMERAL],
+    afterNumeral: ['.'],
     pattern: regex`${NUMBER}\. ?${NUMBER}\.?(?= ?\(${KOREAN_WEEKDAYS.pattern}\))`,
-    read: ([, month, day], today) => readMonthDay(today, Number(month), Number(day)),
+    read: ({ 1: month, 2: day }, today) => readMonthDay(today, Number(month), Number(day)),
   },
   {
     // Phone numbers and codes: 02-12-3456
-    firstWords: [NUMERAL],
+    afterNumeral: ['-'],
     pattern: regex`\d+(?:-\d+){2,}(?![\d:])`,
     read: () => null,
   },
+];
+
+/** Tried at every numeral that no other rule matches. */
+export const BARE_NUMBER_RULES: Rule[] = [
   {
     // 3, 3.30
-    firstWords: [NUMERAL],
     pattern: regex`${NUMBER}(?:\.(\d\d))?${NUMBER_END}`,
-    read: ([, hour, minute]) => readClock(hour, Number(minute ?? 0), 'bare'),
+    read: ({ 1: hour, 2: minute }) => readClock(hour, Number(minute ?? 0), 'bare'),
   },
+  // Any other numeral is skipped whole, so that the `5` of `1.5` starts nothing.
+  { pattern: regex`\d+(?:[.:/]\d+|,\d{3})*`, read: () => null },
 ];

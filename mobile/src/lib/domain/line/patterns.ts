@@ -3,6 +3,8 @@
 /** The template tag for the source of a regular expression. */
 export const regex = String.raw;
 
+const DIGIT_NINE_CODE = '9'.charCodeAt(0);
+
 /** A table of words with a value each. */
 export interface Lexicon {
   words: string[];
@@ -13,6 +15,13 @@ export interface Lexicon {
 /** Splits a comma-separated list. */
 export function listWords(wordList: string): string[] {
   return wordList.split(',').map((word) => word.trim());
+}
+
+/** Every word of `stems` followed by every word of `suffixes`, with and without a space. */
+export function combineWords(stems: string[], suffixes: string[]): string[] {
+  return stems.flatMap((stem) =>
+    suffixes.flatMap((suffix) => [stem + suffix, `${stem} ${suffix}`]),
+  );
 }
 
 export function anyOf(...patterns: string[]): string {
@@ -30,11 +39,13 @@ export function defineLexicon(rows: Record<string, number>): Lexicon {
   const wordList = Object.keys(rows).join(',');
   const values = new Map(
     Object.entries(rows).flatMap(([synonyms, value]) =>
-      listWords(synonyms).map((word) => [word.replaceAll(' ', ''), value] as const),
+      listWords(synonyms)
+        .flatMap((word) => [word, word.replaceAll(' ', '')])
+        .map((word) => [word, value] as const),
     ),
   );
   return {
-    words: listWords(wordList),
+    words: [...values.keys()],
     pattern: anyWord(wordList),
     getValue: (word) =>
       word ? (values.get(word) ?? values.get(word.replaceAll(' ', ''))) : undefined,
@@ -43,32 +54,41 @@ export function defineLexicon(rows: Record<string, number>): Lexicon {
 
 /** The value of a numeral, or of a word in `numberWords`; 0 for a group that did not match. */
 export function readNumber(text: string | undefined, numberWords: Lexicon): number {
-  return Number(text) || (numberWords.getValue(text) ?? 0);
+  if (text === undefined) return 0;
+  return text.charCodeAt(0) <= DIGIT_NINE_CODE ? Number(text) : (numberWords.getValue(text) ?? 0);
 }
 
-/** Compiles a pattern for the text that starts at an index. */
-export function compileForward(pattern: string): RegExp {
-  return new RegExp(pattern, 'y');
+type TextMatcher<Result> = (text: string, index: number) => Result;
+
+/** Tests whether `pattern` matches the text that starts at an index. */
+export function createForwardTest(pattern: string): TextMatcher<boolean> {
+  const expression = new RegExp(pattern, 'y');
+  return (text, index) => {
+    expression.lastIndex = index;
+    return expression.test(text);
+  };
 }
 
-/** Compiles a pattern for the text that ends at an index. */
-export function compileBackward(pattern: string): RegExp {
-  return new RegExp(`(?<=(${pattern}))`, 'y');
+/** Tests whether `pattern` matches the text that ends at an index. */
+export function createBackwardTest(pattern: string): TextMatcher<boolean> {
+  return createForwardTest(`(?<=${pattern})`);
 }
 
-export function matchesAt(pattern: RegExp, text: string, index: number): boolean {
-  pattern.lastIndex = index;
-  return pattern.test(text);
+/** Moves an index past the match of `pattern` that starts there, if there is one. */
+export function createForwardSkip(pattern: string): TextMatcher<number> {
+  const expression = new RegExp(pattern, 'y');
+  return (text, index) => {
+    expression.lastIndex = index;
+    return expression.test(text) ? expression.lastIndex : index;
+  };
 }
 
-/** The end of the match of a forward pattern, or `index` without one. */
-export function skipForward(pattern: RegExp, text: string, index: number): number {
-  pattern.lastIndex = index;
-  return pattern.test(text) ? pattern.lastIndex : index;
-}
-
-/** The start of the match of a backward pattern, or `index` without one. */
-export function skipBackward(pattern: RegExp, text: string, index: number): number {
-  pattern.lastIndex = index;
-  return index - (pattern.exec(text)?.[1]?.length ?? 0);
+/** Moves an index back over the match of `pattern` that ends there, if there is one. */
+export function createBackwardSkip(pattern: string): TextMatcher<number> {
+  const expression = new RegExp(`(?<=(${pattern}))`, 'y');
+  return (text, index) => {
+    if (index === 0) return 0;
+    expression.lastIndex = index;
+    return index - (expression.exec(text)?.[1]?.length ?? 0);
+  };
 }

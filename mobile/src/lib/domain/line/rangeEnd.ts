@@ -1,10 +1,10 @@
 /** Decides whether a clock time is joined to a later one as a range. */
 import { countDaysBetween, getWeekday } from '@/lib/domain/days';
-import { hasLabel, hasTimeMarker, hasUnit, isAdjacent } from './context';
+import { hasLabelBefore, hasTimeMarkerBefore, hasUnitAfter, isAdjacent } from './context';
 import { countDaysToWeekday } from './dateValues';
 import { ENGLISH_CONTEXT } from './en/context';
 import { KOREAN_CONTEXT } from './ko/context';
-import { compileBackward, compileForward, matchesAt } from './patterns';
+import { createBackwardTest, createForwardTest } from './patterns';
 import type { ClockToken, DateToken, RangeForm, ScannedLine, Span } from './tokens';
 
 export interface RangeEnd {
@@ -21,9 +21,9 @@ export interface RangeEnd {
 const DASH_FORM: RangeForm = { between: '(?: ?[쯤경]|ish)? ?[~-]{1,2} ?' };
 const RANGE_FORMS = [DASH_FORM, ...KOREAN_CONTEXT.rangeForms, ...ENGLISH_CONTEXT.rangeForms].map(
   ({ before = '', between, after = '', needsMarkedStart = false, isDetached = false }) => ({
-    before: compileBackward(before),
+    matchesBefore: createBackwardTest(before),
     between: new RegExp(`^${between}$`),
-    after: compileForward(after),
+    matchesAfter: createForwardTest(after),
     needsMarkedStart: needsMarkedStart || isDetached,
     isDetached,
   }),
@@ -31,6 +31,8 @@ const RANGE_FORMS = [DASH_FORM, ...KOREAN_CONTEXT.rangeForms, ...ENGLISH_CONTEXT
 
 /** Each end may carry a date and a day part: `10pm friday night to saturday morning 2am`. */
 const MAX_TOKENS_BETWEEN_CLOCKS = 4;
+/** Long enough for a short title: `6pm babysitting at Ann's until 9pm`. */
+const MAX_GAP_LENGTH = 32;
 
 function findNextClockIndex({ tokens }: ScannedLine, startIndex: number): number {
   let index = startIndex + 1;
@@ -45,11 +47,12 @@ function findNextClockIndex({ tokens }: ScannedLine, startIndex: number): number
 
 /** True for `2~3명`, `pages 10-12`, `1-1`, `3-0`, `3.20-4.50` and `room 2 - 3pm`. */
 function isNumberRange(text: string, start: ClockToken, end: ClockToken): boolean {
-  if (end.form === 'bare' && hasUnit(text, end)) return true;
-  if (start.form !== 'bare' || hasTimeMarker(text, start)) return false;
-  if (end.form !== 'bare') return text.startsWith(' - ', start.end) && hasLabel(text, start);
+  if (end.form === 'bare' && hasUnitAfter(text, end.end)) return true;
+  if (start.form !== 'bare' || hasTimeMarkerBefore(text, start.start)) return false;
+  if (end.form !== 'bare')
+    return text.startsWith(' - ', start.end) && hasLabelBefore(text, start.start);
   const isScore = start.hour === end.hour || text.slice(end.start, end.end) === '0';
-  return isScore || start.minute > 0 || end.minute > 0 || hasLabel(text, start);
+  return isScore || start.minute > 0 || end.minute > 0 || hasLabelBefore(text, start.start);
 }
 
 function countDaysToEnd(line: ScannedLine, endDate: DateToken): number {
@@ -68,10 +71,12 @@ export function findRangeEnd(
   startIndex: number,
 ): RangeEnd | null {
   const { text, tokens } = line;
+  const nextToken = tokens[startIndex + 1];
+  if (!nextToken || nextToken.start - start.end > MAX_GAP_LENGTH) return null;
   const clockIndex = findNextClockIndex(line, startIndex);
   const clock = tokens[clockIndex];
   if (clock?.kind !== 'clock') return null;
-  const isStartMarked = start.form !== 'bare' || hasTimeMarker(text, start);
+  const isStartMarked = start.form !== 'bare' || hasTimeMarkerBefore(text, start.start);
 
   // The joining text is the last gap that fits a form; the tokens after it belong to the end.
   for (let firstIndex = clockIndex; firstIndex > startIndex; firstIndex--) {
@@ -79,11 +84,11 @@ export function findRangeEnd(
     const first = tokens[firstIndex] ?? clock;
     const gapText = text.slice(previous.end, first.start);
     const form = RANGE_FORMS.find(
-      ({ before, between, after, needsMarkedStart }) =>
+      ({ matchesBefore, between, matchesAfter, needsMarkedStart }) =>
         (!needsMarkedStart || (isStartMarked && previous === start)) &&
         between.test(gapText) &&
-        matchesAt(before, text, start.start) &&
-        matchesAt(after, text, clock.end),
+        matchesBefore(text, start.start) &&
+        matchesAfter(text, clock.end),
     );
     if (!form) {
       if (isAdjacent(text, previous, first)) continue;

@@ -47,7 +47,8 @@ function resolveOffset(
 
   const instant = line.now + offset.minutes * MINUTE_MS;
   const title = buildTitle(line, followsDate ? [datePhrase, offset] : [offset]);
-  return { ...buildAllDayLine(title, toDayKey(instant)), startMin: getMinuteOfDay(instant) };
+  const startMin = getMinuteOfDay(instant);
+  return { date: toDayKey(instant), startMin, endMin: null, title, isMeridiemGuessed: false };
 }
 
 export function resolveLine(line: ScannedLine, flipMeridiem: boolean): ParsedLine {
@@ -59,7 +60,7 @@ export function resolveLine(line: ScannedLine, flipMeridiem: boolean): ParsedLin
   if (offsetReading) return offsetReading;
 
   const removesDate = datePhrase && !staysInTitle(line, datePhrase, timeSpans);
-  const title = buildTitle(line, removesDate ? [datePhrase, ...timeSpans] : timeSpans);
+  const title = buildTitle(line, removesDate ? timeSpans.concat([datePhrase]) : timeSpans);
   const namedDate = datePhrase?.token.date ?? line.defaultDate;
   if (!timePhrase) return buildAllDayLine(title, namedDate);
 

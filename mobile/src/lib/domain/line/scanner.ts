@@ -1,19 +1,21 @@
 /** Finds the tokens of a folded line in one pass, trying each rule only where it can start. */
 import type { DayKey } from '@/lib/domain/days';
 import { isInsideKoreanWord } from './context';
-import { LETTER } from './en/context';
+import { LETTER, WORD_START } from './en/context';
 import { ENGLISH_DATE_RULES } from './en/dateRules';
 import { ENGLISH_TIME_RULES } from './en/timeRules';
 import { KOREAN_DATE_RULES } from './ko/dateRules';
 import { KOREAN_TIME_RULES } from './ko/timeRules';
-import { NUMERIC_RULES } from './numericRules';
-import { anyOf, compileForward, regex } from './patterns';
-import { NUMERAL, type Rule, type Token } from './tokens';
+import { BARE_NUMBER_RULES, NUMERIC_RULES } from './numericRules';
+import { anyOf, regex } from './patterns';
+import type { Rule, Token } from './tokens';
 
 interface CompiledRule {
   pattern: RegExp;
   read: Rule['read'];
 }
+
+type RuleIndex = Map<string, CompiledRule[]>;
 
 const RULES = [
   ...KOREAN_DATE_RULES,
@@ -23,50 +25,92 @@ const RULES = [
   ...NUMERIC_RULES,
 ];
 
-/** A numeral, a whole Latin word, or else the first character. */
-function toIndexKey(word: string): string {
-  if (/^\d/.test(word)) return NUMERAL;
-  return /^[a-z]+/.exec(word)?.[0] ?? word.charAt(0);
+const ANY_NUMERAL_RULES = BARE_NUMBER_RULES.map(compileRule);
+
+const LATIN_WORD = /^[a-z]+/;
+
+function compileRule({ pattern, read }: Rule): CompiledRule {
+  return { pattern: new RegExp(pattern, 'y'), read };
 }
 
-function indexRules(rules: Rule[]): Map<string, CompiledRule[]> {
-  const rulesByKey = new Map<string, CompiledRule[]>();
-  for (const { firstWords, pattern, read } of rules) {
-    const compiledRule = { pattern: compileForward(pattern), read };
-    for (const key of new Set(firstWords.map(toIndexKey))) {
-      rulesByKey.set(key, [...(rulesByKey.get(key) ?? []), compiledRule]);
-    }
+/** A Latin word is indexed whole, and any other by its first two characters. */
+function toWordKey(word: string): string {
+  return LATIN_WORD.exec(word)?.[0] ?? word.slice(0, 2);
+}
+
+function addToIndex(index: RuleIndex, keys: string[], rule: CompiledRule): void {
+  for (const key of new Set(keys)) index.set(key, [...(index.get(key) ?? []), rule]);
+}
+
+function indexRules(): { byWord: RuleIndex; byCharacterAfterNumeral: RuleIndex } {
+  const byWord: RuleIndex = new Map();
+  const byCharacterAfterNumeral: RuleIndex = new Map();
+  for (const rule of RULES) {
+    const { firstWords = [], afterNumeral = [] } = rule;
+    const compiledRule = compileRule(rule);
+    addToIndex(byWord, firstWords.map(toWordKey), compiledRule);
+    addToIndex(
+      byCharacterAfterNumeral,
+      afterNumeral.map((word) => word.charAt(0)),
+      compiledRule,
+    );
   }
-  return rulesByKey;
+  for (const rules of byCharacterAfterNumeral.values()) rules.push(...ANY_NUMERAL_RULES);
+  return { byWord, byCharacterAfterNumeral };
 }
 
-const RULES_BY_KEY = indexRules(RULES);
-const FIRST_CHARACTERS = [...RULES_BY_KEY.keys()].filter((key) => /\W/.test(key)).join('');
-const CANDIDATE = new RegExp(
-  anyOf(regex`(\d+(?:[.:/]\d+|,\d{3})*)`, `#?${LETTER}+`, `[${FIRST_CHARACTERS}]`),
-  'g',
-);
+function buildCharacterClass(keys: string[], index: number): string {
+  return `[${[...new Set(keys.map((key) => key.charAt(index)))].join('')}]`;
+}
+
+/** Matches what may be a word key, or a numeral with the character after it in group 1. */
+function compileCandidatePattern(wordKeys: string[]): RegExp {
+  const keys = wordKeys.filter((key) => !LATIN_WORD.test(key));
+  const latinKeys = wordKeys.filter((key) => LATIN_WORD.test(key));
+  const pairs = keys.filter((key) => key.length === 2);
+  const singles = keys.filter((key) => key.length === 1);
+  const pattern = anyOf(
+    regex`\d+(?= ?(.?))`,
+    `(?=[a-z])(?<!#)${WORD_START}${anyOf(...latinKeys)}(?!${LETTER})`,
+    buildCharacterClass(singles, 0),
+    buildCharacterClass(pairs, 0) + buildCharacterClass(pairs, 1),
+  );
+  return new RegExp(pattern, 'g');
+}
+
+const { byWord: RULES_BY_WORD, byCharacterAfterNumeral: RULES_BY_CHARACTER_AFTER_NUMERAL } =
+  indexRules();
+const CANDIDATE = compileCandidatePattern([...RULES_BY_WORD.keys()]);
+const NO_RULES: CompiledRule[] = [];
 
 export function scanTokens(text: string, today: DayKey): Token[] {
   const tokens: Token[] = [];
-  let previousEnd = 0;
+  let lastTokenEnd = 0;
   CANDIDATE.lastIndex = 0;
   for (let candidate = CANDIDATE.exec(text); candidate; candidate = CANDIDATE.exec(text)) {
-    const start = candidate.index;
-    for (const { pattern, read } of RULES_BY_KEY.get(candidate[1] ? NUMERAL : candidate[0]) ?? []) {
+    const { 0: word, 1: afterNumeral, index: start } = candidate;
+    const isWord = afterNumeral === undefined;
+    const rules = isWord
+      ? (RULES_BY_WORD.get(word) ?? NO_RULES)
+      : (RULES_BY_CHARACTER_AFTER_NUMERAL.get(afterNumeral) ?? ANY_NUMERAL_RULES);
+
+    let nextIndex = start + 1;
+    for (let ruleIndex = 0, rule = rules[0]; rule; rule = rules[++ruleIndex]) {
+      const { pattern } = rule;
       pattern.lastIndex = start;
       const match = pattern.exec(text);
-      if (!match?.[0]) continue;
       const end = pattern.lastIndex;
-      if (start !== previousEnd && isInsideKoreanWord(text, start, end)) break;
-      const value = read(match, today);
+      if (!match || end === start) continue;
+      if (isWord && start !== lastTokenEnd && isInsideKoreanWord(text, start, end)) break;
+      const value = rule.read(match, today);
       if (value) {
-        tokens.push({ ...value, start, end });
-        previousEnd = end;
+        tokens.push(Object.assign(value, { start, end }));
+        lastTokenEnd = end;
       }
-      CANDIDATE.lastIndex = end;
+      nextIndex = end;
       break;
     }
+    CANDIDATE.lastIndex = nextIndex;
   }
   return tokens;
 }

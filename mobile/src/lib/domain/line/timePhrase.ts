@@ -1,7 +1,7 @@
 /** Chooses the time of a line: a start, with its day part, and an end or a duration. */
 import { MINUTES_PER_DAY } from '@/lib/domain/days';
 import { NOON_HOUR } from './clockValues';
-import { hasTimeMarker, hasUnit, isAdjacent, isHouseNumber } from './context';
+import { hasTimeMarkerBefore, hasUnitAfter, isAdjacent, hasStreetNameAfter } from './context';
 import { findRangeEnd, type RangeEnd } from './rangeEnd';
 import { DAY_PART, type ClockToken, type ScannedLine, type Span, type Token } from './tokens';
 
@@ -26,42 +26,39 @@ type Direction = typeof BEFORE | typeof AFTER;
 
 const LINE_END = /^[ .!)]*$/;
 
-/** The token next to the one at `index`, unless words of the title separate them. */
-function getNeighbor(
-  { text, tokens }: ScannedLine,
-  index: number,
-  direction: Direction,
-): Token | null {
+/** True when no word of the title separates the token at `index` from the one before it. */
+function followsPreviousToken({ text, tokens }: ScannedLine, index: number): boolean {
+  const previous = index > 0 ? tokens[index - 1] : undefined;
   const token = tokens[index];
-  const neighbor = index + direction >= 0 && tokens[index + direction];
-  if (!token || !neighbor) return null;
-  const isNext =
-    direction === AFTER ? isAdjacent(text, token, neighbor) : isAdjacent(text, neighbor, token);
-  return isNext ? neighbor : null;
+  return previous !== undefined && token !== undefined && isAdjacent(text, previous, token);
+}
+
+function followsDate(line: ScannedLine, index: number): boolean {
+  return followsPreviousToken(line, index) && line.tokens[index - 1]?.kind === 'date';
 }
 
 /** The day part on one side of a clock time. A date may stand between: `at 5 tomorrow morning`. */
 function findDayPart(
   line: ScannedLine,
-  clockIndex: number,
+  fromIndex: number,
   direction: Direction,
+  isPastDate = false,
 ): DayPartToken | null {
-  const neighbor = getNeighbor(line, clockIndex, direction);
-  if (neighbor?.kind === 'date' && neighbor.dayPart !== undefined) return neighbor;
+  const index = fromIndex + direction;
+  const token = index >= 0 ? line.tokens[index] : undefined;
+  if (!token) return null;
 
-  const skipsDate = neighbor?.kind === 'date';
-  const token = skipsDate ? getNeighbor(line, clockIndex + direction, direction) : neighbor;
-  if (token?.kind !== 'dayPart') return null;
-  switch (token.position) {
-    case 'besideTime':
-      return token;
-    case 'beforeTime':
-      return direction === BEFORE && !skipsDate ? token : null;
-    case 'afterDate': {
-      const index = clockIndex + direction * (skipsDate ? 2 : 1);
-      return token.start === 0 || getNeighbor(line, index, BEFORE)?.kind === 'date' ? token : null;
-    }
+  let found: DayPartToken | null = null;
+  if (token.kind === 'date' && !isPastDate) {
+    found = token.dayPart === undefined ? findDayPart(line, index, direction, true) : token;
+  } else if (token.kind === 'dayPart') {
+    const isInPosition =
+      token.position === 'besideTime' ||
+      (token.position === 'beforeTime' && direction === BEFORE && !isPastDate) ||
+      (token.position === 'afterDate' && (token.start === 0 || followsDate(line, index)));
+    if (isInPosition) found = token;
   }
+  return found && followsPreviousToken(line, Math.max(index, fromIndex)) ? found : null;
 }
 
 /** A duration after the start, or just before it as in `for 2 hours from 3pm`. */
@@ -121,7 +118,11 @@ function readRange(line: ScannedLine, start: ClockToken, index: number, end: Ran
 
 function isLoneNumber(text: string, clock: ClockToken): boolean {
   if (clock.form !== 'bare') return false;
-  return !hasTimeMarker(text, clock) || hasUnit(text, clock) || isHouseNumber(text, clock);
+  return (
+    !hasTimeMarkerBefore(text, clock.start) ||
+    hasUnitAfter(text, clock.end) ||
+    hasStreetNameAfter(text, clock.end)
+  );
 }
 
 /** The first marked time; failing that, the first bare range or lone `noon` or `midnight`. */
@@ -137,8 +138,8 @@ export function findTimePhrase(line: ScannedLine): TimePhrase | null {
     const isCertain =
       start.form === 'marked' ||
       end?.clock.form === 'marked' ||
-      hasTimeMarker(text, start) ||
-      getNeighbor(line, index, BEFORE)?.kind === 'date';
+      hasTimeMarkerBefore(text, start.start) ||
+      followsDate(line, index);
     if (!isCertain && fallback) continue;
     const phrase = end ? readRange(line, start, index, end) : readSingleTime(line, start, index);
     if (isCertain) return phrase;

@@ -1,8 +1,10 @@
 /** Turns a time phrase into minutes, settling am or pm where the line does not say. */
 import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '@/lib/domain/days';
 import { NOON_HOUR } from './clockValues';
-import { hasEveningWord, hasMorningWord } from './context';
-import { foldLine } from './normalize';
+import { ENGLISH_CONTEXT } from './en/context';
+import { KOREAN_CONTEXT } from './ko/context';
+import { normalizeLine } from './normalize';
+import { anyOf } from './patterns';
 import type { TimePhrase } from './timePhrase';
 import { DAY_PART, type ClockValue } from './tokens';
 
@@ -17,6 +19,9 @@ const HALF_DAY_MINUTES = MINUTES_PER_DAY / 2;
 const FIRST_MORNING_WORD_HOUR = 4;
 const FIRST_AM_HOUR = 8;
 const LAST_NIGHT_HOUR = 5;
+
+const EVENING_WORD = new RegExp(anyOf(KOREAN_CONTEXT.eveningWord, ENGLISH_CONTEXT.eveningWord));
+const MORNING_WORD = new RegExp(anyOf(KOREAN_CONTEXT.morningWord, ENGLISH_CONTEXT.morningWord));
 
 function toMinutes(hour: number, minute: number): number {
   return hour * MINUTES_PER_HOUR + minute;
@@ -49,7 +54,8 @@ function deriveStartFromEnd({ start, end, endDayPart }: TimePhrase): number | nu
 
 function isProbablyPm(hour: number, title: string): boolean {
   if (hour === NOON_HOUR || hour < FIRST_MORNING_WORD_HOUR) return true;
-  return hour < FIRST_AM_HOUR ? !hasMorningWord(foldLine(title)) : hasEveningWord(foldLine(title));
+  const { text } = normalizeLine(title);
+  return hour < FIRST_AM_HOUR ? !MORNING_WORD.test(text) : EVENING_WORD.test(text);
 }
 
 function guessStart({ start, end }: TimePhrase, title: string): number {

@@ -1,12 +1,11 @@
 /** Builds the title: the line without its date and time, and without the punctuation they leave. */
-import { includeAttachingWords } from './context';
+import { skipLeadingWords, skipTrailingWords } from './context';
 import {
-  compileBackward,
-  compileForward,
-  matchesAt,
+  createBackwardSkip,
+  createBackwardTest,
+  createForwardSkip,
+  createForwardTest,
   regex,
-  skipBackward,
-  skipForward,
 } from './patterns';
 import type { ScannedLine, Span } from './tokens';
 
@@ -14,25 +13,30 @@ const SEPARATOR = '[ ,.;:~/|·•…、。-]';
 const OPENING_BRACKETS = '([{<"\'“【「';
 const CLOSING_BRACKETS = ')]}>"\'”】」';
 
-const SEPARATORS = compileForward(`${SEPARATOR}+`);
+const skipSeparators = createForwardSkip(`${SEPARATOR}+`);
 // Punctuation that starts a word, as in `.NET` or `-5도`, belongs to that word.
-const LEADING_PUNCTUATION = compileForward(
+const skipLeadingPunctuation = createForwardSkip(
   `(?:${SEPARATOR}|[!?])*(?: |$)|(?!^)(?:(?! )${SEPARATOR}|[!?])+`,
 );
 // So does the end of `D.C.` or of a web address.
-const TRAILING_SEPARATORS = compileBackward(regex`(?!(?<=\.[a-z])\.|(?<=\w)/)${SEPARATOR}+`);
-const FINAL_PUNCTUATION = compileForward(`(?:${SEPARATOR}|[!?])+$`);
-const AFTER_PUNCTUATION = compileBackward(regex`[,;:/|·(\[-] ?`);
-const BEFORE_CLOSING_BRACKET = compileForward(regex` ?[)\]]`);
-const TAKES_NO_SPACE_BEFORE = compileForward(regex`[,.;:!?] | ?[)\]]`);
-const TAKES_NO_SPACE_AFTER = compileBackward(regex`[(\[] ?`);
+const skipSeparatorsBackward = createBackwardSkip(regex`(?!(?<=\.[a-z])\.|(?<=\w)/)${SEPARATOR}+`);
+const skipFinalPunctuation = createForwardSkip(`(?:${SEPARATOR}|[!?])+$`);
+const hasPunctuationBefore = createBackwardTest(regex`[,;:/|·(\[-] ?`);
+const hasClosingBracketAfter = createForwardTest(regex` ?[)\]]`);
+const hasOpeningBracketBefore = createBackwardTest(regex`[(\[（]`);
+const STARTS_WITH_CLOSING_PUNCTUATION = /^(?:[,.;:!?，] |[)\]）])/;
+const PUNCTUATION = /[^\w 가-힣]/;
+
+function includeAttachingWords(text: string, { start, end }: Span): Span {
+  return { start: skipLeadingWords(text, start), end: skipTrailingWords(text, end) };
+}
 
 /** Merges the spans that overlap or that only separators divide. */
 function mergeSpans(text: string, sortedSpans: Span[]): Span[] {
   const mergedSpans: Span[] = [];
   let last: Span | undefined;
   for (const { start, end } of sortedSpans) {
-    if (last && skipForward(SEPARATORS, text, last.end) >= start) {
+    if (last && skipSeparators(text, last.end) >= start) {
       last.end = Math.max(last.end, end);
     } else {
       last = { start, end };
@@ -50,46 +54,53 @@ function includeBrackets(text: string, span: Span): Span {
 }
 
 function includePunctuation(text: string, span: Span): Span {
-  const followsPunctuation = span.start === 0 || matchesAt(AFTER_PUNCTUATION, text, span.start);
-  const end = skipForward(
-    followsPunctuation ? LEADING_PUNCTUATION : FINAL_PUNCTUATION,
-    text,
-    span.end,
-  );
-  const endsClause = end === text.length || matchesAt(BEFORE_CLOSING_BRACKET, text, end);
+  const followsPunctuation = span.start === 0 || hasPunctuationBefore(text, span.start);
+  const skipPunctuation = followsPunctuation ? skipLeadingPunctuation : skipFinalPunctuation;
+  const end = skipPunctuation(text, span.end);
+  const endsClause = end === text.length || hasClosingBracketAfter(text, end);
   return {
-    start: endsClause ? skipBackward(TRAILING_SEPARATORS, text, span.start) : span.start,
+    start: endsClause ? skipSeparatorsBackward(text, span.start) : span.start,
     end,
   };
 }
 
-function listRemovedSpans(text: string, readSpans: Span[]): Span[] {
-  const phrases = readSpans
-    .map((span) => includeAttachingWords(text, span))
-    .sort((first, second) => first.start - second.start);
+/** Widens the spans over the punctuation that their removal would leave dangling. */
+function includeDanglingPunctuation(text: string, sortedSpans: Span[]): Span[] {
   // The empty spans at both edges take the punctuation there with them.
   const spans = [
     { start: 0, end: 0 },
-    ...mergeSpans(text, phrases).map((span) => includeBrackets(text, span)),
+    ...mergeSpans(text, sortedSpans).map((span) => includeBrackets(text, span)),
     { start: text.length, end: text.length },
   ];
   return mergeSpans(text, spans).map((span) => includePunctuation(text, span));
 }
 
+function appendWords(title: string, words: string): string {
+  if (title === '' || words === '') return title + words;
+  const needsSpace =
+    !STARTS_WITH_CLOSING_PUNCTUATION.test(words) && !hasOpeningBracketBefore(title, title.length);
+  return needsSpace ? `${title} ${words}` : title + words;
+}
+
+function removeSpans(typedText: string, sortedSpans: Span[]): string {
+  let title = '';
+  let index = 0;
+  sortedSpans.forEach(({ start, end }) => {
+    if (start > index) title = appendWords(title, typedText.slice(index, start).trim());
+    index = end;
+  });
+  return appendWords(title, typedText.slice(index).trim());
+}
+
 /** If nothing was read, or nothing is left, the line itself is the title. */
 export function buildTitle({ text, typedText }: ScannedLine, readSpans: Span[]): string {
   if (readSpans.length === 0) return typedText;
-  let title = '';
-  let previous: Span = { start: 0, end: 0 };
-  for (const span of listRemovedSpans(text, readSpans)) {
-    const words = typedText.slice(previous.end, span.start).trim();
-    const needsSpace =
-      title !== '' &&
-      words !== '' &&
-      !matchesAt(TAKES_NO_SPACE_AFTER, text, previous.start) &&
-      !matchesAt(TAKES_NO_SPACE_BEFORE, text, previous.end);
-    title += needsSpace ? ` ${words}` : words;
-    previous = span;
-  }
+  const spans = readSpans
+    .map((span) => includeAttachingWords(text, span))
+    .sort((first, second) => first.start - second.start);
+  const words = removeSpans(typedText, spans);
+  const title = PUNCTUATION.test(words)
+    ? removeSpans(typedText, includeDanglingPunctuation(text, spans))
+    : words;
   return title || typedText;
 }

@@ -65,12 +65,12 @@ export type Token = TokenValue & Span;
 export type DateToken = DateValue & Span;
 export type ClockToken = ClockValue & Span;
 
-/** The entry of `Rule.firstWords` that stands for any numeral. */
-export const NUMERAL = '0';
-
+/** The scanner tries `pattern` only where `firstWords` or `afterNumeral` allows it to start. */
 export interface Rule {
-  /** The words that a match can start with. The scanner tries `pattern` only there. */
-  firstWords: string[];
+  /** The words that a match can start with. */
+  firstWords?: string[];
+  /** For a match that starts with a numeral, the words or signs that can follow the numeral. */
+  afterNumeral?: string[];
   pattern: string;
   /** Returns null to leave the whole match in the title, unread by later rules. */
   read: (match: RegExpExecArray, today: DayKey) => TokenValue | null;

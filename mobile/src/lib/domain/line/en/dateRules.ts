@@ -10,7 +10,7 @@ import {
   readWeekday,
 } from '@/lib/domain/line/dateValues';
 import { anyOf, anyWord, listWords, readNumber, regex } from '@/lib/domain/line/patterns';
-import { DAY_PART, NUMERAL, type DateValue, type Rule } from '@/lib/domain/line/tokens';
+import { DAY_PART, type DateValue, type Rule } from '@/lib/domain/line/tokens';
 import { ENGLISH_CONTEXT, WORD_END, WORD_START } from './context';
 import {
   RANKED_NOUN,
@@ -36,7 +36,8 @@ const PERIOD = `(${PERIOD_OFFSETS.pattern})`;
 const WEEKDAY = regex`(${WEEKDAYS.pattern})${WORD_END}(?:(?<!day)\.)?`;
 const HOMONYMS = 'sun, sat, wed';
 
-const ORDINAL_SUFFIX = '(?:st|nd|rd|th)';
+const ORDINAL_SUFFIXES = ['st', 'nd', 'rd', 'th'];
+const ORDINAL_SUFFIX = anyOf(...ORDINAL_SUFFIXES);
 /** Asserts that the number before it is neither a clock time nor a count. */
 const NUMBER_END = regex`(?!\d|,\d{3}\b|${CLOCK_SUFFIX}|(?!-)${ENGLISH_CONTEXT.numberUnit})`;
 const MONTH = `(${MONTHS.pattern})`;
@@ -65,7 +66,10 @@ function readNamedMonthDate(
     : readMonthDay(today, month, Number(day));
 }
 
-function readCountedPeriod([, countText, unit]: RegExpExecArray, today: DayKey): DateValue | null {
+function readCountedPeriod(
+  { 1: countText, 2: unit }: RegExpExecArray,
+  today: DayKey,
+): DateValue | null {
   const count = readNumber(countText, COUNTS);
   const daysPerUnit = DAY_UNITS.getValue(unit);
   return daysPerUnit
@@ -89,7 +93,7 @@ export const ENGLISH_DATE_RULES: Rule[] = [
     // tomorrow, the day after tomorrow
     firstWords: ['the', ...DAY_OFFSETS.words],
     pattern: `(?:the (?=day))?(${DAY_OFFSETS.pattern})${WORD_END}`,
-    read: ([, word], today) => readDayOffset(today, readNumber(word, DAY_OFFSETS)),
+    read: ({ 1: word }, today) => readDayOffset(today, readNumber(word, DAY_OFFSETS)),
   },
   {
     firstWords: ['tonight', 'tonite'],
@@ -100,7 +104,7 @@ export const ENGLISH_DATE_RULES: Rule[] = [
     // this morning, last night
     firstWords: ['this', 'last'],
     pattern: `${PERIOD} (${DAY_PARTS.pattern})${WORD_END}`,
-    read: ([, period, dayPart], today) => ({
+    read: ({ 1: period, 2: dayPart }, today) => ({
       ...readDayOffset(today, readNumber(period, PERIOD_OFFSETS)),
       dayPart: readNumber(dayPart, DAY_PARTS),
       staysInTitle: 'withoutTime',
@@ -110,49 +114,52 @@ export const ENGLISH_DATE_RULES: Rule[] = [
     // friday, this coming friday, friday next week
     firstWords: ['this', 'coming', ...WEEKDAYS.words],
     pattern: `(?:(?:this )?coming )?${WEEKDAY}(?:(?: of)? ${PERIOD} week${WORD_END})?`,
-    read: ([, weekday, week], today) =>
+    read: ({ 1: weekday, 2: week }, today) =>
       readWeekday(today, readNumber(weekday, WEEKDAYS), PERIOD_OFFSETS.getValue(week)),
   },
   {
     // next friday, next week on friday
     firstWords: PERIOD_OFFSETS.words,
     pattern: `${PERIOD} (?:week,? (?:on )?)?${WEEKDAY}`,
-    read: ([, week, weekday], today) =>
+    read: ({ 1: week, 2: weekday }, today) =>
       readWeekday(today, readNumber(weekday, WEEKDAYS), PERIOD_OFFSETS.getValue(week)),
   },
   {
     // Mar 5, March the 5th, 2027
     firstWords: MONTHS.words,
     pattern: regex`${MONTH}\.? ?(?:the )?${DAY}${YEAR}`,
-    read: ([, month, day, year], today) => readNamedMonthDate(today, month, day, year),
+    read: ({ 1: month, 2: day, 3: year }, today) => readNamedMonthDate(today, month, day, year),
   },
   {
     // 5 March, the 5th of March 2027
-    firstWords: [NUMERAL, 'the'],
+    firstWords: ['the'],
+    afterNumeral: [...ORDINAL_SUFFIXES, ...MONTHS.words, 'of', '-'],
     pattern: `${DAY_BEFORE_MONTH}${MONTH_AFTER_DAY}${YEAR}`,
-    read: ([, day, month, year], today) => readNamedMonthDate(today, month, day, year),
+    read: ({ 1: day, 2: month, 3: year }, today) => readNamedMonthDate(today, month, day, year),
   },
   {
     // 5-7 March
-    firstWords: [NUMERAL],
+    afterNumeral: [...ORDINAL_SUFFIXES, '-', '~'],
     pattern: `${DAY_BEFORE_MONTH}[~-]${DAY_BEFORE_MONTH}${MONTH_AFTER_DAY}${YEAR}`,
-    read: ([, firstDay, , month, year], today) => {
+    read: ({ 1: firstDay, 3: month, 4: year }, today) => {
       const value = readNamedMonthDate(today, month, firstDay, year);
       return value && { ...value, staysInTitle: 'always' };
     },
   },
   {
     // the 3rd of next month
-    firstWords: [NUMERAL, 'the'],
+    firstWords: ['the'],
+    afterNumeral: ORDINAL_SUFFIXES,
     pattern: `(?:the )?${ORDINAL_DAY}(?: of)? ${PERIOD} month${WORD_END}`,
-    read: ([, day, month], today) =>
+    read: ({ 1: day, 2: month }, today) =>
       readDayInMonth(today, readNumber(month, PERIOD_OFFSETS), Number(day)),
   },
   {
     // the 12th, on 12th, fri 12th
-    firstWords: [NUMERAL, 'the'],
+    firstWords: ['the'],
+    afterNumeral: ORDINAL_SUFFIXES,
     pattern: `(?:the |(?<=${WORD_START}(?:on|by|due|${WEEKDAYS.pattern}),? ))${ORDINAL_DAY}${NO_RANKED_NOUN}`,
-    read: ([, day], today) => readDayOfMonth(today, Number(day)),
+    read: ({ 1: day }, today) => readDayOfMonth(today, Number(day)),
   },
   {
     // in 3 days, in a month
@@ -162,7 +169,8 @@ export const ENGLISH_DATE_RULES: Rule[] = [
   },
   {
     // 2 weeks from now
-    firstWords: [NUMERAL, ...COUNTS.words],
+    firstWords: COUNTS.words,
+    afterNumeral: [...DAY_UNITS.words, ...MONTH_UNITS.words],
     pattern: `${COUNTED_PERIOD}${FROM_NOW}${WORD_END}`,
     read: readCountedPeriod,
   },

@@ -2,12 +2,13 @@
 import { MINUTES_PER_HOUR } from '@/lib/domain/days';
 import { readClock, readMeridiemClock, readNamedClock } from '@/lib/domain/line/clockValues';
 import { anyOf, anyWord, readNumber, regex } from '@/lib/domain/line/patterns';
-import { NUMERAL, type ClockValue, type Rule } from '@/lib/domain/line/tokens';
+import type { ClockValue, Rule } from '@/lib/domain/line/tokens';
 import { APPROXIMATELY, LETTER, WORD_END } from './context';
 import { NUMBER_IDIOM_WORD } from './lookAlikes';
 import { COUNTS, DAY_PARTS, HOUR_NUMBERS, MINUTE_PHRASES, NAMED_HOURS } from './words';
 
 const HOUR = regex`(\d{1,2}|${HOUR_NUMBERS.pattern})`;
+const MINUTE_SEPARATORS = [':', '.'];
 const MINUTE = regex`(?:[:.](\d\d)(?::\d\d)?)?`;
 const O_CLOCK = ` ?o'? ?clock${WORD_END}`;
 const MERIDIEM = regex`[ap](?:m|\. ?m\.?)(?!${LETTER})`;
@@ -16,6 +17,7 @@ const MERIDIEM = regex`[ap](?:m|\. ?m\.?)(?!${LETTER})`;
 export const CLOCK_SUFFIX = anyOf(regex`[:.]\d`, ` ?${MERIDIEM}`, O_CLOCK, '시');
 
 const COUNT = regex`(\d{1,3}(?:\.\d{1,2})?|${COUNTS.pattern}(?= ))`;
+const AFTER_COUNT = ['.', 'and', 'hours', 'minutes'];
 const AND_A_HALF = '( and a half)?';
 const HOURS = `${COUNT}${AND_A_HALF} ?${anyWord('h, hr, hrs, hour, hours')}${AND_A_HALF}`;
 // `400m` is a distance, so `m` counts only after a preposition or the hours.
@@ -41,7 +43,13 @@ function readTime(
 }
 
 function readLength(match: RegExpExecArray): number {
-  const [, hours, halfBeforeUnit, halfAfterUnit, minutesAfterHours, minutesAlone] = match;
+  const {
+    1: hours,
+    2: halfBeforeUnit,
+    3: halfAfterUnit,
+    4: minutesAfterHours,
+    5: minutesAlone,
+  } = match;
   const hourCount = readNumber(hours, COUNTS) + (halfBeforeUnit || halfAfterUnit ? 0.5 : 0);
   const minuteCount = readNumber(minutesAfterHours ?? minutesAlone, COUNTS);
   return Math.round(hourCount * MINUTES_PER_HOUR + minuteCount);
@@ -50,46 +58,50 @@ function readLength(match: RegExpExecArray): number {
 export const ENGLISH_TIME_RULES: Rule[] = [
   {
     // 15:30pm
-    firstWords: [NUMERAL],
+    afterNumeral: MINUTE_SEPARATORS,
     pattern: regex`(1[3-9]|2[0-3])[:.](\d\d) ?(?=p)${MERIDIEM}`,
-    read: ([, hour, minute]) => readTime(hour, Number(minute)),
+    read: ({ 1: hour, 2: minute }) => readTime(hour, Number(minute)),
   },
   {
     // 3pm, 3.30 p.m., 3 o'clock pm
-    firstWords: [NUMERAL, ...HOUR_NUMBERS.words],
+    firstWords: HOUR_NUMBERS.words,
+    afterNumeral: [...MINUTE_SEPARATORS, 'am', 'pm', 'oclock'],
     pattern: `${HOUR}${MINUTE}(?:${O_CLOCK})? ?(${MERIDIEM})`,
-    read: ([, hour, minute, meridiem]) => readTime(hour, Number(minute ?? 0), meridiem),
+    read: ({ 1: hour, 2: minute, 3: meridiem }) => readTime(hour, Number(minute ?? 0), meridiem),
   },
   {
     // 330pm
-    firstWords: [NUMERAL],
+    afterNumeral: ['am', 'pm'],
     pattern: regex`(\d{1,2})(\d\d)(${MERIDIEM})`,
-    read: ([, hour, minute, meridiem]) => readTime(hour, Number(minute), meridiem),
+    read: ({ 1: hour, 2: minute, 3: meridiem }) => readTime(hour, Number(minute), meridiem),
   },
   {
     // 3 o'clock, 3ish
-    firstWords: [NUMERAL, ...HOUR_NUMBERS.words],
+    firstWords: HOUR_NUMBERS.words,
+    afterNumeral: [...MINUTE_SEPARATORS, 'oclock', 'ish', '-ish'],
     pattern: `${HOUR}${MINUTE}(?:${O_CLOCK}|-?ish${WORD_END})`,
-    read: ([, hour, minute]) => readTime(hour, Number(minute ?? 0)),
+    read: ({ 1: hour, 2: minute }) => readTime(hour, Number(minute ?? 0)),
   },
   {
     // half past 3
     firstWords: MINUTE_PHRASES.words,
+    afterNumeral: ['past'],
     pattern: regex`(${MINUTE_PHRASES.pattern}) ${HOUR}(?:${O_CLOCK})?(?: ?(${MERIDIEM})|\b)`,
-    read: ([, phrase, hour, meridiem]) =>
+    read: ({ 1: phrase, 2: hour, 3: meridiem }) =>
       readTime(hour, readNumber(phrase, MINUTE_PHRASES), meridiem),
   },
   {
     // noon, 12 midnight
-    firstWords: [NUMERAL, ...NAMED_HOURS.words],
+    firstWords: NAMED_HOURS.words,
+    afterNumeral: [':', ...NAMED_HOURS.words],
     pattern: `(?:12(?::00)? ?)?(${NAMED_HOURS.pattern})${WORD_END}`,
-    read: ([, word]) => readNamedClock(readNumber(word, NAMED_HOURS)),
+    read: ({ 1: word }) => readNamedClock(readNumber(word, NAMED_HOURS)),
   },
   {
     // in the morning, at night, morning
     firstWords: ['in', 'at', ...DAY_PARTS.words],
     pattern: `(in the |at (?=ni))?(${DAY_PARTS.pattern})${WORD_END}`,
-    read: ([, preposition, word]) => ({
+    read: ({ 1: preposition, 2: word }) => ({
       kind: 'dayPart',
       dayPart: readNumber(word, DAY_PARTS),
       position: preposition ? 'besideTime' : 'afterDate',
@@ -97,7 +109,8 @@ export const ENGLISH_TIME_RULES: Rule[] = [
   },
   {
     // check in 2 hours before
-    firstWords: [NUMERAL, 'in'],
+    firstWords: ['in'],
+    afterNumeral: AFTER_COUNT,
     pattern: `(?:in )?${LENGTH} ${NO_DURATION_WORD}${WORD_END}`,
     read: () => null,
   },
@@ -109,13 +122,15 @@ export const ENGLISH_TIME_RULES: Rule[] = [
   },
   {
     // an hour from now
-    firstWords: [NUMERAL, ...COUNTS.words],
+    firstWords: COUNTS.words,
+    afterNumeral: AFTER_COUNT,
     pattern: `${LENGTH} from now${WORD_END}`,
     read: (match) => ({ kind: 'offset', minutes: readLength(match) }),
   },
   {
     // for an hour and a half, 90 min
-    firstWords: [NUMERAL, 'for'],
+    firstWords: ['for'],
+    afterNumeral: AFTER_COUNT,
     pattern: `(?:for ?(?:${APPROXIMATELY} )?)?${LENGTH}`,
     read: (match) => ({
       kind: 'duration',
@@ -127,6 +142,6 @@ export const ENGLISH_TIME_RULES: Rule[] = [
     // at three
     firstWords: HOUR_NUMBERS.words,
     pattern: `(?<=at )${HOUR}${WORD_END}(?![ -]${NUMBER_IDIOM_WORD}${WORD_END})`,
-    read: ([, hour]) => readClock(hour, 0, 'bare', readNumber(hour, HOUR_NUMBERS)),
+    read: ({ 1: hour }) => readClock(hour, 0, 'bare', readNumber(hour, HOUR_NUMBERS)),
   },
 ];

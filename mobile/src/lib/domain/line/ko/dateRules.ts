@@ -9,8 +9,15 @@ import {
   readMonthOffset,
   readWeekday,
 } from '@/lib/domain/line/dateValues';
-import { anyOf, anyWord, listWords, readNumber, regex } from '@/lib/domain/line/patterns';
-import { DAY_PART, NUMERAL, type DateValue, type Rule } from '@/lib/domain/line/tokens';
+import {
+  anyOf,
+  anyWord,
+  combineWords,
+  listWords,
+  readNumber,
+  regex,
+} from '@/lib/domain/line/patterns';
+import { DAY_PART, type DateValue, type Rule } from '@/lib/domain/line/tokens';
 import { buildSuffix, WORD_END } from './context';
 import {
   DAY_COUNT_WORD,
@@ -37,7 +44,8 @@ const COUNT = regex`(\d{1,3}|${NATIVE_NUMBERS.pattern}) ?`;
 const DAY = regex`(\d{1,2})(?:일| 일${WORD_END}|(?=[~-]\d{1,2}일))`;
 const MONTH_AND_DAY = regex`(\d{1,2}) ?월 ?${DAY}`;
 const WEEKDAY = `(${WEEKDAYS.pattern})`;
-const WEEKDAY_SUFFIX = '(?:요일|욜)';
+const WEEKDAY_SUFFIXES = '요일, 욜';
+const WEEKDAY_SUFFIX = anyWord(WEEKDAY_SUFFIXES);
 const COMING_WORDS = '오는, 돌아오는';
 
 // `세금 낼 것`, `학교에 낼 서류`
@@ -68,7 +76,7 @@ export const KOREAN_DATE_RULES: Rule[] = [
     // 내일
     firstWords: DAY_OFFSETS.words,
     pattern: DAY_OFFSETS.pattern,
-    read: ([word], today) => readDayOffset(today, readNumber(word, DAY_OFFSETS)),
+    read: ({ 0: word }, today) => readDayOffset(today, readNumber(word, DAY_OFFSETS)),
   },
   {
     firstWords: ['어젯밤'],
@@ -81,46 +89,49 @@ export const KOREAN_DATE_RULES: Rule[] = [
   },
   {
     // 금요일, 오는 금욜
-    firstWords: [...WEEKDAYS.words, ...listWords(COMING_WORDS)],
+    firstWords: [
+      ...combineWords(WEEKDAYS.words, listWords(WEEKDAY_SUFFIXES)),
+      ...listWords(COMING_WORDS),
+    ],
     pattern: `(?:^${anyWord(COMING_WORDS)} ?)?${WEEKDAY}${WEEKDAY_SUFFIX}`,
-    read: ([, weekday], today) => readWeekday(today, readNumber(weekday, WEEKDAYS)),
+    read: ({ 1: weekday }, today) => readWeekday(today, readNumber(weekday, WEEKDAYS)),
   },
   {
     // 다음 주 금요일, 담주 금. A lone 일 means work more often than Sunday.
     firstWords: WEEK_OFFSETS.words,
     pattern: `(${WEEK_OFFSETS.pattern}) ?${WEEKDAY}(?:${WEEKDAY_SUFFIX}|(?<=주 ?[^일])${WORD_END})`,
-    read: ([, week, weekday], today) =>
+    read: ({ 1: week, 2: weekday }, today) =>
       readWeekday(today, readNumber(weekday, WEEKDAYS), WEEK_OFFSETS.getValue(week)),
   },
   {
     // (화)
-    firstWords: ['(', '['],
+    firstWords: combineWords(['(', '['], WEEKDAYS.words),
     pattern: regex`[(\[] ?${WEEKDAY} ?[)\]]`,
     read: readWeekdayLabel,
   },
   {
     // 3월 5일
-    firstWords: [NUMERAL],
+    afterNumeral: ['월'],
     pattern: MONTH_AND_DAY,
-    read: ([, month, day], today) => readMonthDay(today, Number(month), Number(day)),
+    read: ({ 1: month, 2: day }, today) => readMonthDay(today, Number(month), Number(day)),
   },
   {
     // The 화 of `1/12 화 3시`
-    firstWords: WEEKDAYS.words,
+    firstWords: WEEKDAYS.words.map((weekday) => `${weekday} `),
     pattern: regex`(?<=(?:/\d{1,2}|\d일) )${WEEKDAY}(?= \d{1,2}[시:]| 오[전후])`,
     read: readWeekdayLabel,
   },
   {
     // 2027년 3월 5일
-    firstWords: [NUMERAL],
+    afterNumeral: ['년'],
     pattern: regex`(\d{4}|\d{2}) ?년 ?${MONTH_AND_DAY}`,
-    read: ([, year, month, day]) => readFullDate(Number(year), Number(month), Number(day)),
+    read: ({ 1: year, 2: month, 3: day }) => readFullDate(Number(year), Number(month), Number(day)),
   },
   {
     // 내년 3월 5일
     firstWords: YEAR_OFFSETS.words,
     pattern: `(${YEAR_OFFSETS.pattern}) ?${MONTH_AND_DAY}`,
-    read: ([, yearWord, month, day], today) => {
+    read: ({ 1: yearWord, 2: month, 3: day }, today) => {
       const year = splitDayKey(today).year + readNumber(yearWord, YEAR_OFFSETS);
       return readFullDate(year, Number(month), Number(day));
     },
@@ -129,33 +140,35 @@ export const KOREAN_DATE_RULES: Rule[] = [
     // 다음 달 3일
     firstWords: MONTH_OFFSETS.words,
     pattern: `(${MONTH_OFFSETS.pattern}) ?${DAY}`,
-    read: ([, month, day], today) =>
+    read: ({ 1: month, 2: day }, today) =>
       readDayInMonth(today, readNumber(month, MONTH_OFFSETS), Number(day)),
   },
   {
     // 3일 후, 두 주 뒤
-    firstWords: [NUMERAL, ...NATIVE_NUMBERS.words],
-    pattern: `${COUNT}(?!(?<=[가-힣] ?)일)(${DAY_UNITS.pattern})${LATER}`,
-    read: ([, count, unit], today) =>
+    firstWords: combineWords(NATIVE_NUMBERS.words, ['주']),
+    afterNumeral: DAY_UNITS.words,
+    pattern: `${COUNT}(${DAY_UNITS.pattern})${LATER}`,
+    read: ({ 1: count, 2: unit }, today) =>
       readDayOffset(today, readNumber(count, NATIVE_NUMBERS) * readNumber(unit, DAY_UNITS)),
   },
   {
     // 이틀 후
     firstWords: DAY_COUNTS.words,
     pattern: `(${DAY_COUNTS.pattern})${LATER}`,
-    read: ([, count], today) => readDayOffset(today, readNumber(count, DAY_COUNTS)),
+    read: ({ 1: count }, today) => readDayOffset(today, readNumber(count, DAY_COUNTS)),
   },
   {
     // 한 달 뒤
-    firstWords: [NUMERAL, ...NATIVE_NUMBERS.words],
+    firstWords: combineWords(NATIVE_NUMBERS.words, ['달']),
+    afterNumeral: MONTH_UNITS.words,
     pattern: `${COUNT}(${MONTH_UNITS.pattern})${LATER}`,
-    read: ([, count, unit], today) =>
+    read: ({ 1: count, 2: unit }, today) =>
       readMonthOffset(today, readNumber(count, NATIVE_NUMBERS) * readNumber(unit, MONTH_UNITS)),
   },
   {
     // 12일
-    firstWords: [NUMERAL],
-    pattern: regex`(?=\d{1,2}일)(?<!${DAY_COUNT_PREFIX})(\d+)일(?!${DAY_COUNT_SUFFIX})`,
-    read: ([, day], today) => readDayOfMonth(today, Number(day)),
+    afterNumeral: ['일'],
+    pattern: regex`(?<!${DAY_COUNT_PREFIX})(\d{1,2})일(?!${DAY_COUNT_SUFFIX})`,
+    read: ({ 1: day }, today) => readDayOfMonth(today, Number(day)),
   },
 ];
