@@ -27,10 +27,8 @@ export const hasLabelBefore = createBackwardTest(
   anyOf('[$€£₩#+=]', KOREAN.numberLabel, ENGLISH.numberLabel),
 );
 
-/** `3명`, `3 people` */
-export const hasUnitAfter = createForwardTest(
-  anyOf('[%°$€+=]', KOREAN.numberUnit, ENGLISH.numberUnit),
-);
+/** `3 people` */
+export const hasCountedNounAfter = createForwardTest(ENGLISH.countedNoun);
 
 /** `5 Main St` */
 export const hasStreetNameAfter = createForwardTest(ENGLISH.streetName);
@@ -51,5 +49,6 @@ export function isInsideKoreanWord(text: string, start: number, end: number): bo
 
 /** True when only punctuation and attaching words stand between `first` and the later `second`. */
 export function isAdjacent(text: string, first: Span, second: Span): boolean {
+  if (second.start === first.end + 1 && text[first.end] === ' ') return true;
   return skipGap(text, first.end) >= second.start;
 }

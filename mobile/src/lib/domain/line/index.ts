@@ -2,6 +2,7 @@
 import { toDayKey } from '@/lib/domain/days';
 import { MAX_LINE_LENGTH } from '@/lib/domain/entries';
 import { countCharacters } from '@/lib/domain/text';
+import { splitLine } from './lineParts';
 import { normalizeLine } from './normalize';
 import { buildAllDayLine, resolveLine, type ParsedLine, type ParseOptions } from './resolver';
 import { scanTokens } from './scanner';
@@ -27,8 +28,8 @@ export function parseLine(line: string, now: number, options?: ParseOptions): Pa
 
   const { typedText, text } = normalizeLine(line);
   const tokens = scanTokens(text, today);
-  return resolveLine(
-    { typedText, text, tokens, now, today, defaultDate },
-    options?.flipMeridiem ?? false,
-  );
+  if (tokens.length === 0) return buildAllDayLine(typedText, defaultDate);
+
+  const scannedLine = { typedText, text, tokens, now, today, defaultDate };
+  return resolveLine(scannedLine, splitLine(scannedLine), options?.flipMeridiem);
 }

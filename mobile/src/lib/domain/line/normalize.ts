@@ -1,15 +1,17 @@
 /** The two forms of a line: cleaned, for the title, and folded, for the rules. */
 import type { ScannedLine } from './tokens';
 
-const UNUSUAL_CHARACTER = /[^ -_a-~가-힣]/;
+// ASCII and composed Hangul need no replacements.
+const PLAIN_LINE = /^[ -~가-힣]*$/;
 
-// Joiners (U+200C, U+200D) are kept outside Latin and Hangul text: they shape emoji and Arabic.
-const INVISIBLE_CHARACTERS =
-  /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]|(?<=^|[\s!-~\u1100-\u11ff가-힣！-～])[\u200c-\u200d]+/g;
+const INVISIBLE_CHARACTERS = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
+// Joiners are kept outside Latin and Hangul text, where they shape emoji and Arabic script.
+const REDUNDANT_JOINERS =
+  /[\u200c-\u200d](?<=(?:^|[\s!-~\u1100-\u11ff가-힣！-～]).)[\u200c-\u200d]*/g;
 const SPACES = /[\s\u0085\u3164]+/g;
 
 const FULL_WIDTH_OFFSET = 0xfee0;
-const ASCII_VARIANTS = { '-': '‐‑‒–—―−﹣ㅡ', '~': '〜∼˜⁓〰', "'": '‘’ʼ`', ':': '∶' };
+const ASCII_VARIANTS = { '-': '‐‑‒–—―−﹣ㅡ', '~': '〜∼˜⁓〰', "'": '‘’ʼ', ':': '∶' };
 const ASCII_BY_VARIANT = new Map(
   Object.entries(ASCII_VARIANTS).flatMap(([ascii, variants]) =>
     Array.from(variants, (variant) => [variant, ascii] as const),
@@ -20,7 +22,12 @@ const UPPER_CASE_LETTERS = /[A-Z]+/g;
 
 /** Composes `line` (NFC), drops invisible characters and leaves single spaces between words. */
 function cleanLine(line: string): string {
-  return line.replace(INVISIBLE_CHARACTERS, '').normalize('NFC').replace(SPACES, ' ').trim();
+  return line
+    .replace(INVISIBLE_CHARACTERS, '')
+    .replace(REDUNDANT_JOINERS, '')
+    .normalize('NFC')
+    .replace(SPACES, ' ')
+    .trim();
 }
 
 function toAscii(variant: string): string {
@@ -30,15 +37,14 @@ function toAscii(variant: string): string {
 }
 
 /** Maps variants to lower-case ASCII. The length is unchanged, so indexes hold in both forms. */
-function foldLine(text: string): string {
+export function foldLine(text: string): string {
   return text
     .replace(VARIANTS, toAscii)
     .replace(UPPER_CASE_LETTERS, (letters) => letters.toLowerCase());
 }
 
 export function normalizeLine(line: string): Pick<ScannedLine, 'typedText' | 'text'> {
-  // Most lines hold only ASCII and composed Hangul, and need no replacements.
-  const isPlain = !UNUSUAL_CHARACTER.test(line) && !line.includes('  ');
+  const isPlain = PLAIN_LINE.test(line) && !line.includes('  ');
   const typedText = isPlain ? line.trim() : cleanLine(line);
   return { typedText, text: isPlain ? typedText.toLowerCase() : foldLine(typedText) };
 }

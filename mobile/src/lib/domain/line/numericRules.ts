@@ -10,6 +10,7 @@ import type { Rule } from './tokens';
 const NUMBER = regex`(\d{1,2})`;
 const NUMBER_END = regex`(?![.:/]?\d|,\d{3}|%)`;
 const NO_RATIO_LABEL = `(?<!${anyOf(KOREAN_CONTEXT.ratioLabel, ENGLISH_CONTEXT.ratioLabel)})`;
+const NO_UNIT = `(?!${anyOf('[°$€+=]', KOREAN_CONTEXT.numberUnit, ENGLISH_CONTEXT.numberUnit)})`;
 const NO_FRACTION_UNIT = `(?!${anyOf(KOREAN_CONTEXT.fractionUnit, ENGLISH_CONTEXT.fractionUnit)})`;
 
 export const NUMERIC_RULES: Rule[] = [
@@ -59,8 +60,8 @@ export const NUMERIC_RULES: Rule[] = [
 /** Tried at every numeral that no other rule matches. */
 export const BARE_NUMBER_RULES: Rule[] = [
   {
-    // 3, 3.30
-    pattern: regex`${NUMBER}(?:\.(\d\d))?${NUMBER_END}`,
+    // 3 and 3.30, but not 3명 or 3 people
+    pattern: regex`${NUMBER}(?:\.(\d\d))?${NUMBER_END}${NO_UNIT}`,
     read: ({ 1: hour, 2: minute }) => readClock(hour, Number(minute ?? 0), 'bare'),
   },
   // Any other numeral is skipped whole, so that the `5` of `1.5` starts nothing.

@@ -1,6 +1,6 @@
 /** Decides whether a clock time is joined to a later one as a range. */
 import { countDaysBetween, getWeekday } from '@/lib/domain/days';
-import { hasLabelBefore, hasTimeMarkerBefore, hasUnitAfter, isAdjacent } from './context';
+import { hasCountedNounAfter, hasLabelBefore, hasTimeMarkerBefore, isAdjacent } from './context';
 import { countDaysToWeekday } from './dateValues';
 import { ENGLISH_CONTEXT } from './en/context';
 import { KOREAN_CONTEXT } from './ko/context';
@@ -45,9 +45,9 @@ function findNextClockIndex({ tokens }: ScannedLine, startIndex: number): number
   return index;
 }
 
-/** True for `2~3명`, `pages 10-12`, `1-1`, `3-0`, `3.20-4.50` and `room 2 - 3pm`. */
+/** True for `2-3 people`, `pages 10-12`, `1-1`, `3-0`, `3.20-4.50` and `room 2 - 3pm`. */
 function isNumberRange(text: string, start: ClockToken, end: ClockToken): boolean {
-  if (end.form === 'bare' && hasUnitAfter(text, end.end)) return true;
+  if (end.form === 'bare' && hasCountedNounAfter(text, end.end)) return true;
   if (start.form !== 'bare' || hasTimeMarkerBefore(text, start.start)) return false;
   if (end.form !== 'bare')
     return text.startsWith(' - ', start.end) && hasLabelBefore(text, start.start);

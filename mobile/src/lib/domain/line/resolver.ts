@@ -1,4 +1,4 @@
-/** Combines the tokens of a line, whatever their language, into one reading. */
+/** Turns the parts of a line, whatever their language, into an entry's date and minutes. */
 import {
   addDays,
   getMinuteOfDay,
@@ -8,10 +8,9 @@ import {
   toDayKey,
   type DayKey,
 } from '@/lib/domain/days';
-import { findDatePhrase, staysInTitle, type DatePhrase } from './datePhrase';
-import { findTimePhrase, type TimePhrase } from './timePhrase';
+import type { LineParts } from './lineParts';
+import { foldLine } from './normalize';
 import { resolveTimeRange } from './timeRange';
-import { buildTitle } from './title';
 import type { ScannedLine } from './tokens';
 
 export interface ParsedLine {
@@ -34,39 +33,18 @@ export function buildAllDayLine(title: string, date: DayKey): ParsedLine {
   return { date, startMin: null, endMin: null, title, isMeridiemGuessed: false };
 }
 
-/** Reads `in 30 min`, unless a clock time or a day other than today comes before it. */
-function resolveOffset(
-  line: ScannedLine,
-  datePhrase: DatePhrase | undefined,
-  timePhrase: TimePhrase | null,
-): ParsedLine | null {
-  const offset = line.tokens.find((token) => token.kind === 'offset');
-  if (!offset || (timePhrase && timePhrase.start.start < offset.start)) return null;
-  const followsDate = datePhrase !== undefined && datePhrase.start < offset.start;
-  if (followsDate && datePhrase.token.date !== line.today) return null;
-
-  const instant = line.now + offset.minutes * MINUTE_MS;
-  const title = buildTitle(line, followsDate ? [datePhrase, offset] : [offset]);
+function buildInstantLine(title: string, instant: number): ParsedLine {
   const startMin = getMinuteOfDay(instant);
   return { date: toDayKey(instant), startMin, endMin: null, title, isMeridiemGuessed: false };
 }
 
-export function resolveLine(line: ScannedLine, flipMeridiem: boolean): ParsedLine {
-  if (line.tokens.length === 0) return buildAllDayLine(line.typedText, line.defaultDate);
-  const timePhrase = findTimePhrase(line);
-  const timeSpans = timePhrase?.spans ?? [];
-  const datePhrase = findDatePhrase(line, timeSpans);
-  const offsetReading = resolveOffset(line, datePhrase, timePhrase);
-  if (offsetReading) return offsetReading;
+export function resolveLine(line: ScannedLine, parts: LineParts, flipMeridiem = false): ParsedLine {
+  const { date: namedDate = line.defaultDate, time, offsetMin, title } = parts;
+  if (offsetMin !== undefined) return buildInstantLine(title, line.now + offsetMin * MINUTE_MS);
+  if (!time) return buildAllDayLine(title, namedDate);
 
-  const removesDate = datePhrase && !staysInTitle(line, datePhrase, timeSpans);
-  const title = buildTitle(line, removesDate ? timeSpans.concat([datePhrase]) : timeSpans);
-  const namedDate = datePhrase?.token.date ?? line.defaultDate;
-  if (!timePhrase) return buildAllDayLine(title, namedDate);
-
-  // `tonight` settles the hour from anywhere in the line.
-  if (timePhrase.endDayPart === undefined) timePhrase.startDayPart ??= datePhrase?.token.dayPart;
-  const { startMin, endMin, isMeridiemGuessed } = resolveTimeRange(timePhrase, title, flipMeridiem);
+  const foldedTitle = line.text === line.typedText ? title : foldLine(title);
+  const { startMin, endMin, isMeridiemGuessed } = resolveTimeRange(time, foldedTitle, flipMeridiem);
 
   // The entry's date is that of its start.
   const dayOffset = Math.floor(startMin / MINUTES_PER_DAY);

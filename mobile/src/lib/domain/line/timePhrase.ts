@@ -1,18 +1,12 @@
 /** Chooses the time of a line: a start, with its day part, and an end or a duration. */
 import { MINUTES_PER_DAY } from '@/lib/domain/days';
 import { NOON_HOUR } from './clockValues';
-import { hasTimeMarkerBefore, hasUnitAfter, isAdjacent, hasStreetNameAfter } from './context';
+import { hasTimeMarkerBefore, isAdjacent, hasStreetNameAfter } from './context';
 import { findRangeEnd, type RangeEnd } from './rangeEnd';
+import type { WrittenTime } from './timeRange';
 import { DAY_PART, type ClockToken, type ScannedLine, type Span, type Token } from './tokens';
 
-export interface TimePhrase {
-  start: ClockToken;
-  startDayPart?: number;
-  end?: ClockToken;
-  endDayPart?: number;
-  /** 1 when the end names the day after the start, else 0. */
-  endDayOffset: number;
-  durationMin?: number;
+export interface TimePhrase extends WrittenTime {
   /** The text that leaves the title. */
   spans: Span[];
 }
@@ -118,17 +112,13 @@ function readRange(line: ScannedLine, start: ClockToken, index: number, end: Ran
 
 function isLoneNumber(text: string, clock: ClockToken): boolean {
   if (clock.form !== 'bare') return false;
-  return (
-    !hasTimeMarkerBefore(text, clock.start) ||
-    hasUnitAfter(text, clock.end) ||
-    hasStreetNameAfter(text, clock.end)
-  );
+  return !hasTimeMarkerBefore(text, clock.start) || hasStreetNameAfter(text, clock.end);
 }
 
 /** The first marked time; failing that, the first bare range or lone `noon` or `midnight`. */
-export function findTimePhrase(line: ScannedLine): TimePhrase | null {
+export function findTimePhrase(line: ScannedLine): TimePhrase | undefined {
   const { text, tokens } = line;
-  let fallback: TimePhrase | null = null;
+  let fallback: TimePhrase | undefined;
   for (let index = 0; index < tokens.length; index++) {
     const start = tokens[index];
     if (start?.kind !== 'clock') continue;

@@ -1,12 +1,20 @@
-/** Turns a time phrase into minutes, settling am or pm where the line does not say. */
+/** Turns a written time into minutes, settling am or pm where the line does not say. */
 import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '@/lib/domain/days';
 import { NOON_HOUR } from './clockValues';
 import { ENGLISH_CONTEXT } from './en/context';
 import { KOREAN_CONTEXT } from './ko/context';
-import { normalizeLine } from './normalize';
 import { anyOf } from './patterns';
-import type { TimePhrase } from './timePhrase';
-import { DAY_PART, type ClockValue } from './tokens';
+import { DAY_PART, type ClockToken, type ClockValue } from './tokens';
+
+export interface WrittenTime {
+  start: ClockToken;
+  startDayPart?: number;
+  end?: ClockToken;
+  endDayPart?: number;
+  /** 1 when the end names the day after the start, else 0. */
+  endDayOffset: number;
+  durationMin?: number;
+}
 
 /** Minutes count from 00:00 of the named day, so the start may lie outside that day. */
 interface TimeRange {
@@ -43,7 +51,7 @@ function getStatedMinute({ hour, minute, hourCycle }: ClockValue, dayPart?: numb
 }
 
 /** When only the end says am or pm: the last such clock time before it. */
-function deriveStartFromEnd({ start, end, endDayPart }: TimePhrase): number | null {
+function deriveStartFromEnd({ start, end, endDayPart }: WrittenTime): number | null {
   if (!end || (end.hourCycle === 'h24' && endDayPart === undefined)) return null;
   const endMin = getStatedMinute(end, endDayPart);
   if (endMin === null) return null;
@@ -52,23 +60,22 @@ function deriveStartFromEnd({ start, end, endDayPart }: TimePhrase): number | nu
   return startMin < 0 ? startMin + MINUTES_PER_DAY : startMin;
 }
 
-function isProbablyPm(hour: number, title: string): boolean {
+function isProbablyPm(hour: number, foldedTitle: string): boolean {
   if (hour === NOON_HOUR || hour < FIRST_MORNING_WORD_HOUR) return true;
-  const { text } = normalizeLine(title);
-  return hour < FIRST_AM_HOUR ? !MORNING_WORD.test(text) : EVENING_WORD.test(text);
+  return hour < FIRST_AM_HOUR ? !MORNING_WORD.test(foldedTitle) : EVENING_WORD.test(foldedTitle);
 }
 
-function guessStart({ start, end }: TimePhrase, title: string): number {
+function guessStart({ start, end }: WrittenTime, foldedTitle: string): number {
   const amMin = toMinutes(start.hour % NOON_HOUR, start.minute);
   const pmMin = amMin + HALF_DAY_MINUTES;
   // `7:30-16:00` is a day shift, not twenty hours from the evening.
   const endsBeforePm = end && end.hour > NOON_HOUR && toMinutes(end.hour, end.minute) <= pmMin;
-  return !endsBeforePm && isProbablyPm(start.hour, title) ? pmMin : amMin;
+  return !endsBeforePm && isProbablyPm(start.hour, foldedTitle) ? pmMin : amMin;
 }
 
 /** The first such clock time after the start. */
-function findEnd(phrase: TimePhrase, startMin: number): number | null {
-  const { end, endDayPart, endDayOffset, durationMin } = phrase;
+function findEnd(time: WrittenTime, startMin: number): number | null {
+  const { end, endDayPart, endDayOffset, durationMin } = time;
   if (!end) return durationMin === undefined ? null : startMin + durationMin;
   const earliestMin = Math.max(startMin + 1, endDayOffset * MINUTES_PER_DAY);
   const statedMin = getStatedMinute(end, endDayPart);
@@ -78,13 +85,12 @@ function findEnd(phrase: TimePhrase, startMin: number): number | null {
 }
 
 export function resolveTimeRange(
-  phrase: TimePhrase,
-  title: string,
+  time: WrittenTime,
+  foldedTitle: string,
   flipMeridiem: boolean,
 ): TimeRange {
-  const statedMin =
-    getStatedMinute(phrase.start, phrase.startDayPart) ?? deriveStartFromEnd(phrase);
+  const statedMin = getStatedMinute(time.start, time.startDayPart) ?? deriveStartFromEnd(time);
   const flipMin = flipMeridiem ? HALF_DAY_MINUTES : 0;
-  const startMin = statedMin ?? (guessStart(phrase, title) + flipMin) % MINUTES_PER_DAY;
-  return { startMin, endMin: findEnd(phrase, startMin), isMeridiemGuessed: statedMin === null };
+  const startMin = statedMin ?? (guessStart(time, foldedTitle) + flipMin) % MINUTES_PER_DAY;
+  return { startMin, endMin: findEnd(time, startMin), isMeridiemGuessed: statedMin === null };
 }

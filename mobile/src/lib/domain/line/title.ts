@@ -23,12 +23,16 @@ const skipSeparatorsBackward = createBackwardSkip(regex`(?!(?<=\.[a-z])\.|(?<=\w
 const skipFinalPunctuation = createForwardSkip(`(?:${SEPARATOR}|[!?])+$`);
 const hasPunctuationBefore = createBackwardTest(regex`[,;:/|·(\[-] ?`);
 const hasClosingBracketAfter = createForwardTest(regex` ?[)\]]`);
-const hasOpeningBracketBefore = createBackwardTest(regex`[(\[（]`);
-const STARTS_WITH_CLOSING_PUNCTUATION = /^(?:[,.;:!?，] |[)\]）])/;
+const hasOpeningBracketBefore = createBackwardTest(regex`[(\[（［]`);
+const STARTS_WITH_CLOSING_PUNCTUATION = /^(?:[,.;:!?，．；：！？] |[)\]）］])/;
 const PUNCTUATION = /[^\w 가-힣]/;
 
 function includeAttachingWords(text: string, { start, end }: Span): Span {
   return { start: skipLeadingWords(text, start), end: skipTrailingWords(text, end) };
+}
+
+function compareStarts(first: Span, second: Span): number {
+  return first.start - second.start;
 }
 
 /** Merges the spans that overlap or that only separators divide. */
@@ -76,7 +80,6 @@ function includeDanglingPunctuation(text: string, sortedSpans: Span[]): Span[] {
 }
 
 function appendWords(title: string, words: string): string {
-  if (title === '' || words === '') return title + words;
   const needsSpace =
     !STARTS_WITH_CLOSING_PUNCTUATION.test(words) && !hasOpeningBracketBefore(title, title.length);
   return needsSpace ? `${title} ${words}` : title + words;
@@ -84,20 +87,20 @@ function appendWords(title: string, words: string): string {
 
 function removeSpans(typedText: string, sortedSpans: Span[]): string {
   let title = '';
-  let index = 0;
-  sortedSpans.forEach(({ start, end }) => {
-    if (start > index) title = appendWords(title, typedText.slice(index, start).trim());
-    index = end;
-  });
-  return appendWords(title, typedText.slice(index).trim());
+  let keptFrom = 0;
+  for (let index = 0; index <= sortedSpans.length; index++) {
+    const span = sortedSpans[index];
+    const words = span?.start === keptFrom ? '' : typedText.slice(keptFrom, span?.start).trim();
+    if (words) title = title ? appendWords(title, words) : words;
+    if (span) keptFrom = span.end;
+  }
+  return title;
 }
 
 /** If nothing was read, or nothing is left, the line itself is the title. */
 export function buildTitle({ text, typedText }: ScannedLine, readSpans: Span[]): string {
   if (readSpans.length === 0) return typedText;
-  const spans = readSpans
-    .map((span) => includeAttachingWords(text, span))
-    .sort((first, second) => first.start - second.start);
+  const spans = readSpans.map((span) => includeAttachingWords(text, span)).sort(compareStarts);
   const words = removeSpans(typedText, spans);
   const title = PUNCTUATION.test(words)
     ? removeSpans(typedText, includeDanglingPunctuation(text, spans))

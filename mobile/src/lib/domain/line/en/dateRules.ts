@@ -39,7 +39,7 @@ const HOMONYMS = 'sun, sat, wed';
 const ORDINAL_SUFFIXES = ['st', 'nd', 'rd', 'th'];
 const ORDINAL_SUFFIX = anyOf(...ORDINAL_SUFFIXES);
 /** Asserts that the number before it is neither a clock time nor a count. */
-const NUMBER_END = regex`(?!\d|,\d{3}\b|${CLOCK_SUFFIX}|(?!-)${ENGLISH_CONTEXT.numberUnit})`;
+const NUMBER_END = regex`(?!\d|,\d{3}\b|(?:[~-]\d+)?${CLOCK_SUFFIX}|(?!-)${ENGLISH_CONTEXT.numberUnit})`;
 const MONTH = `(${MONTHS.pattern})`;
 const YEAR = regex`(?:\.? ?,? ?((?:19|20|21)\d\d)${NUMBER_END})?`;
 const DAY = regex`(\d{1,2})(?:${ORDINAL_SUFFIX}${WORD_END}|${NUMBER_END})`;
@@ -49,7 +49,10 @@ const MONTH_AFTER_DAY =
   regex`(?: of |[ -])?(?! ?may ${VERB_AFTER_MAY}\b)${MONTH}${WORD_END}` +
   regex`(?! \d{1,2}(?:${ORDINAL_SUFFIX}(?! ${RANKED_NOUN})|${NUMBER_END}(?! ?(?:[~-]|to) ?\d)))`;
 const ORDINAL_DAY = regex`(\d{1,2})${ORDINAL_SUFFIX}${WORD_END}`;
-const NO_RANKED_NOUN = `(?![ -]${anyOf(RANKED_NOUN, STREET_WORD)}${WORD_END})`;
+const NO_RANKED_NOUN = `(?!${anyOf(
+  `[ -]${anyOf(RANKED_NOUN, STREET_WORD)}`,
+  regex`(?<!\b(?:on|by) the \w+)[ -]${AMBIGUOUS_RANKED_NOUN}(?! past)`,
+)}${WORD_END})`;
 
 const COUNTED_PERIOD = regex`(\d{1,3}|(?!half|a half)${COUNTS.pattern}) ?(${DAY_UNITS.pattern}|${MONTH_UNITS.pattern})`;
 const FROM_NOW = ' from (?:now|today)';

@@ -6,10 +6,10 @@ export const NUMBER_LABEL = anyWord(`p, pp, pg, pgs, page, pages, ch, chs, chap,
   section, sections, unit, units, lessons, module, modules, part, parts, step, steps, verse, verses,
   q, question, questions, problem, problems, ex, exercises, slide, slides, line, lines, items,
   ep, eps, episode, episodes, season, seasons, vol, volume, volumes, level, levels, grade, grades,
-  week, weeks, days, age, ages, aged, size, sizes, room, rooms, rm, apt, suite, floor, floors,
+  age, ages, aged, size, sizes, room, rooms, rm, apt, suite, floor, floors,
   gate, gates, platform, row, rows, seat, seats, table, tables, aisle, route, no, number, numbers,
   v, ver, version, ios, score, scored, won, lost, drew, beat, win, buy, get, order, bring, add, need,
-  take, pack, grab, invite`);
+  take, grab, invite, pick, make, chop, boil, print, send, find, solve, do, use, choose, bus`);
 
 /** Units of measure, which follow a whole number or a fraction. */
 export const MEASURE_UNIT = anyWord(`cup, cups, tsp, tbsp, teaspoon, tablespoon, oz, lb, lbs, pound,
@@ -19,13 +19,17 @@ export const MEASURE_UNIT = anyWord(`cup, cups, tsp, tbsp, teaspoon, tablespoon,
 /** Words after a fraction such as `1/2`, besides `MEASURE_UNIT`. */
 export const FRACTION_WORD = anyWord('of, price, dose, tablet, tank, size, done, full');
 
-/** Words after a whole number that make it a count, besides `MEASURE_UNIT`. */
-export const COUNTED_NOUN = anyWord(`sec, secs, seconds, min, mins, minute, minutes, hr, hrs, hour,
-  hours, days, business days, nights, weeks, months, years, yrs, year olds, times, people, ppl, persons,
-  guests, adults, players, students, friends, pages, chapters, problems, questions, words, slides,
-  sets, reps, laps, items, things, pieces, pcs, copies, boxes, bags, bottles, cans, packs, slices,
-  servings, pills, tablets, eggs, apples, bananas, books, ideas, options, quotes, places, dollars,
-  bucks, euros, cents, each, per, degrees, points`);
+/** Units that follow only a whole number. */
+export const COUNT_UNIT = anyWord(`sec, secs, seconds, min, mins, minute, minutes, hr, hrs, hour,
+  hours, days, business days, nights, weeks, months, years, yrs, year olds, times, dollars, bucks,
+  euros, cents, each, per, degrees`);
+
+/** Nouns that make a range a count, as in `2-3 people`, but may follow a date or `at 3`. */
+export const COUNTED_NOUN =
+  anyWord(`people, ppl, persons, guests, adults, players, students, friends,
+  pages, chapters, problems, questions, words, slides, sets, reps, laps, items, things, pieces, pcs,
+  copies, boxes, bags, bottles, cans, packs, slices, servings, pills, tablets, tickets, eggs, apples,
+  bananas, books, ideas, options, quotes, places, points, glasses, articles, episodes, paragraphs`);
 
 /** Words after a spelled-out number in a name or an idiom, such as `at Five Guys`. */
 export const NUMBER_IDIOM_WORD = anyWord('point, time, of, guys, flags, seasons, eleven');
@@ -34,10 +38,14 @@ export const STREET_WORD = anyWord('st, street, ave, avenue, rd, road, blvd, bou
 
 /** Words after an ordinal that make it a rank, as in `the 3rd floor`. */
 export const RANKED_NOUN =
-  anyWord(`floor, grade, grader, graders, time, draft, round, edition, place,
-  row, chapter, page, episode, season, half, quarter, century, period, inning, hole, attempt, try,
-  birthday, bday, anniversary, annual, dose, shot, coat, exit, door, gate, level, day, week, month,
-  year, semester, term, version, one, item, book, part, question, amendment, wheel`);
+  anyWord(`floor, grader, graders, draft, edition, row, chapter, page, episode,
+  century, inning, hole, attempt, level, semester, version, item, amendment`);
+
+/** Words that make an ordinal a rank, except after `on` or `by`: `on the 15th book flights`. */
+export const AMBIGUOUS_RANKED_NOUN =
+  anyWord(`grade, time, round, place, season, half, quarter, period,
+  try, birthday, bday, anniversary, annual, dose, shot, coat, exit, door, gate, day, week, month, year,
+  term, one, book, part, question`);
 
 /** Words before `3:16` or `3/5` that make it a verse, a ratio, a score or a version. */
 export const RATIO_LABEL = anyWord(`psalm, psalms, genesis, exodus, proverbs, isaiah, romans,
@@ -46,7 +54,7 @@ export const RATIO_LABEL = anyWord(`psalm, psalms, genesis, exodus, proverbs, is
 
 /** Words before `sun`, `sat` or `wed` as a noun or a verb. */
 export const WORD_BEFORE_HOMONYM = anyWord(`the, a, some, my, his, her, i, we, he, she, they, newly,
-  get, got, full, morning, midnight`);
+  get, got, full`);
 
 /** Phrases that start with the short name of a weekday. */
 export const WEEKDAY_LOOK_ALIKES = `sun cream, sun screen, sun block, sun lotion, sun hat, sun glasses,

@@ -11,6 +11,7 @@ import {
   RATIO_LABEL,
   SPACED_COUNTER,
   SUFFIX_LOOK_ALIKE,
+  WORD_AFTER_SUFFIX,
 } from './lookAlikes';
 import { DAY_PARTS, NATIVE_NUMBERS } from './words';
 
@@ -21,11 +22,12 @@ const FINAL_PARTICLE = anyWord('경, 동안, 부턴, 까진, 무렵');
 /** Particles that are also words, so they count only when joined and at the end of a word. */
 const JOINED_PARTICLE = anyWord('은, 는, 도, 엔, 날, 께, 로, 으로, 의');
 const CASE_PARTICLE = anyWord(
-  `이, 가, 을, 를, 과, 만, 씩, 이서, 이랑, 랑, 이나, 이후, 전, 입니다, 이다, 이야, 임`,
+  `이, 가, 을, 를, 만, 씩, 이서, 이랑, 랑, 이나, 이후, 전, 입니다, 이다, 이야`,
 );
 
 const WORD_START = '(?<![가-힣])';
 const NO_SYLLABLE = '(?![가-힣])';
+const NO_LOOK_ALIKE = `(?!(?=${SUFFIX_LOOK_ALIKE})(?!.${WORD_AFTER_SUFFIX}))`;
 const OTHER_PARTICLE = anyOf(FINAL_PARTICLE, JOINED_PARTICLE, CASE_PARTICLE);
 
 /** Asserts that only particles remain of the current word. */
@@ -33,7 +35,7 @@ export const WORD_END = `(?=${NO_SYLLABLE}|${CLEAR_PARTICLE}|${OTHER_PARTICLE}(?
 
 /** Matches `suffix` as its own word, or joined to the text before it unless it starts a look-alike. */
 export function buildSuffix(suffix: string): string {
-  return anyOf(` ${suffix}${WORD_END}`, `(?=${suffix})(?!${SUFFIX_LOOK_ALIKE})${suffix}`);
+  return anyOf(` ${suffix}${WORD_END}`, `(?=${suffix})${NO_LOOK_ALIKE}${suffix}`);
 }
 
 const PARTICLE = anyOf(
@@ -75,7 +77,7 @@ export const KOREAN_CONTEXT = {
   /** After a date, makes it recurring. */
   recurrence: ' ?마다',
   /** Ends a word, so that a date word may follow without a space. */
-  closingParticle: anyWord('부터, 에서, 까지, 에, 는, 랑, 한테'),
+  closingParticle: anyWord('부터, 에서, 에, 는, 랑, 한테'),
   /** The start of a time, which shows that the word joined to it is a date word or a day part. */
   timeStart: regex`${DAY_PARTS.pattern}?(?:\d{1,2}[시:~-]|${NATIVE_NUMBERS.pattern}시)`,
 };

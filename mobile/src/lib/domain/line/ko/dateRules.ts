@@ -40,7 +40,7 @@ import {
 
 export const LATER = buildSuffix(anyWord('후, 뒤, 있다가'));
 
-const COUNT = regex`(\d{1,3}|${NATIVE_NUMBERS.pattern}) ?`;
+const COUNT = regex`(?<!\d[~-])(\d{1,3}|${NATIVE_NUMBERS.pattern}) ?`;
 const DAY = regex`(\d{1,2})(?:일| 일${WORD_END}|(?=[~-]\d{1,2}일))`;
 const MONTH_AND_DAY = regex`(\d{1,2}) ?월 ?${DAY}`;
 const WEEKDAY = `(${WEEKDAYS.pattern})`;
@@ -51,6 +51,7 @@ const COMING_WORDS = '오는, 돌아오는';
 // `세금 낼 것`, `학교에 낼 서류`
 const VERB_FORM = anyOf(
   `낼 ?${VERB_ENDING}${WORD_END}`,
+  '낼 ?수 ?[있없]',
   `(?<=(?:에|${VERB_OBJECT}[을를]?) )낼 (?=${VERB_OBJECT}|준비)`,
 );
 
@@ -59,7 +60,7 @@ const DAY_COUNT_PREFIX = regex`\d ?박 ?|(?<![가-힣]|[번음난담] )[주총] 
 // `3일차`, `3일 동안`, `3일 전`, `1일 3회`, `1일 1커밋`
 const DAY_COUNT_SUFFIX = anyOf(
   `(?!전까지)${JOINED_DAY_COUNT_SUFFIX}${WORD_END}`,
-  ` ?${DAY_COUNT_WORD}`,
+  ` ?${DAY_COUNT_WORD}${WORD_END}`,
   ` [전치](?!까지)${WORD_END}`,
   regex` ?\d[회정알끼식]${WORD_END}`,
   regex`(?<=\b1일) ?1(?!시)[가-힣]`,
@@ -142,6 +143,13 @@ export const KOREAN_DATE_RULES: Rule[] = [
     pattern: `(${MONTH_OFFSETS.pattern}) ?${DAY}`,
     read: ({ 1: month, 2: day }, today) =>
       readDayInMonth(today, readNumber(month, MONTH_OFFSETS), Number(day)),
+  },
+  {
+    // 2주 뒤 금요일
+    afterNumeral: ['주'],
+    pattern: regex`(\d{1,2}) ?주일?${LATER} ?${WEEKDAY}${WEEKDAY_SUFFIX}`,
+    read: ({ 1: weekCount, 2: weekday }, today) =>
+      readWeekday(today, readNumber(weekday, WEEKDAYS), Number(weekCount)),
   },
   {
     // 3일 후, 두 주 뒤

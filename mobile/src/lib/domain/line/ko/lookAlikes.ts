@@ -16,6 +16,13 @@ export const SUFFIX_LOOK_ALIKE = anyWord(`시간, 시즌, 시리즈, 시험,
   에너지, 에세이, 에센스, 에스테틱, 에스프레소, 에코, 에러, 에디터, 에이전, 에피소드, 에펠, 에듀,
   사이클, 사이트, 사이즈, 사이다, 사이버, 사이드, 사이판`);
 
+/** Words that follow a true suffix although the two together start a look-alike: `3시반장보기`. */
+export const WORD_AFTER_SUFFIX = anyOf(
+  '간식(?![사당])',
+  anyWord(`간담회, 장보기, 장례, 차량, 지하철, 입학, 입금, 입국, 성당, 성수, 송년회, 송금, 복싱, 포장,
+    기차, 기상, 보고, 문자, 식사, 반납, 반찬, 반품, 불끄기, 코딩`),
+);
+
 /** Counters that are also ordinary words, so they count only when joined to the number. */
 export const JOINED_COUNTER = anyWord(`장, 회, 차, 과, 강, 화, 편, 절, 부, 반, 조, 팀, 대, 세, 일,
   월, 년, 달, 박, 주, 초, 도, 점, 등, 위, 급, 단, 동, 인, 병, 잔, 캔, 컵, 통, 판, 알, 정, 끼, 곡, 벌,
@@ -33,7 +40,7 @@ export const COUNTER_LOOK_ALIKE = anyWord(`회의, 회식, 회사, 세미나, �
 
 /** Words before a number that make it an index or a score. */
 export const NUMBER_LABEL = anyWord(`페이지, 문제, 예제, 챕터, 단원, 버전, 레벨, 시즌, 스테이지,
-  사이즈, 번호, 좌석, 게이트, 승강장, 스코어, 점수`);
+  사이즈, 번호, 좌석, 게이트, 승강장, 버스, 스코어, 점수`);
 
 /** The end of a street or district name, before a lot number such as `12-3`. */
 export const ADDRESS_LABEL = anyOf(
@@ -58,10 +65,10 @@ export const JOINED_DAY_COUNT_SUFFIX = anyWord(
 /** Words that make `3일` a number of days, also after a space. */
 export const DAY_COUNT_WORD =
   anyWord(`동안, 째, 짜리, 마다, 만에, 연속, 이내, 안에, 이상, 정도, 내내,
-  간격, 남음, 남았, 걸림, 걸려, 소요, 무료, 챌린지, 에 한 번`);
+  간격, 남음, 남았다, 걸림, 소요, 무료 체험, 챌린지, 에 한 번`);
 
 /** Bound nouns and endings that follow 낼 as a form of the verb 내다. */
-export const VERB_ENDING = anyWord('것, 거, 수, 때, 게, 까, 래, 지, 듯, 뻔, 예정, 차례, 필요');
+export const VERB_ENDING = anyWord('것, 거, 거야, 때, 게, 까, 래, 지, 듯, 뻔, 예정, 차례, 필요');
 
 /** What is paid or handed in, before or after 낼 as a verb. */
 export const VERB_OBJECT =

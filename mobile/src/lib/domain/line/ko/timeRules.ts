@@ -14,14 +14,10 @@ const HALF = `(${buildSuffix('반')})`;
 const MINUTE_UNIT = regex` ?분(?!(?<=\b[1-4]분)기)`;
 
 const HOUR = regex`(\d{1,2}|${NATIVE_NUMBERS.pattern})`;
-const HOUR_UNIT = anyOf(
-  buildSuffix('시'),
-  ' 시(?=반)',
-  `시(?=${anyWord('간식, 간담회, 간호, 간병')})`,
-);
+const HOUR_UNIT = anyOf(buildSuffix('시'), ' 시(?=반)');
 // `3시 90분` is a start and a duration, and `3시30` omits the unit.
 const MINUTE = anyOf(
-  regex` ?(?!90)(\d{1,2}|${MINUTE_NUMBERS.pattern})${MINUTE_UNIT}`,
+  regex` ?(?!90)(\d{1,2}|${MINUTE_NUMBERS.pattern})${MINUTE_UNIT}(?! ?동안)`,
   regex`([0-5]\d)(?![\da-z:/.])${WORD_END}`,
 );
 
