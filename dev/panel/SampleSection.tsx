@@ -1,12 +1,16 @@
 /** Loads a sample diary. */
+import { useTransition } from 'react';
 import type { Services } from '@/lib/services';
-import { loadSampleDiary } from '../sample/sampleDiary';
+import { loadSampleDiary } from '@dev/sample/sampleDiary';
 
 export function SampleSection({ services }: { services: Services }) {
+  const [isLoading, startLoading] = useTransition();
   return (
     <section>
       <h2>Sample data</h2>
-      <button onClick={() => void loadSampleDiary(services)}>Load sample diary</button>
+      <button disabled={isLoading} onClick={() => startLoading(() => loadSampleDiary(services))}>
+        {isLoading ? 'Loading…' : 'Load sample diary'}
+      </button>
     </section>
   );
 }

@@ -1,6 +1,8 @@
 /** Photos, the memo and memories. */
 import type { ComponentType } from 'react';
 
-export const DayPhotos: ComponentType<{ date: string }> = () => null;
+export { DayPhotos } from './DayPhotos';
+export { PhotoButton } from './PhotoButton';
+export { PhotoThumbnail } from './PhotoThumbnail';
 export const DayMemoField: ComponentType<{ date: string }> = () => null;
 export const MemoryCards: ComponentType<{ today: string }> = () => null;

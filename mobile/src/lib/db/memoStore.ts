@@ -1,7 +1,7 @@
 /** The `day_memos` table. */
-import { between } from 'drizzle-orm';
+import { between, eq } from 'drizzle-orm';
 import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
-import type { DayRange } from '@/lib/domain/days';
+import type { DayKey, DayRange } from '@/lib/domain/days';
 import type { DayMemo } from '@/lib/domain/diary/records';
 import { insertInBatches } from './batches';
 import type { Session } from './database';
@@ -25,4 +25,16 @@ export function insertMemos(session: Session, memos: readonly DayMemo[]): Promis
   return insertInBatches(memos, (batch) =>
     session.insert(memoTable).values(batch.map(addSearchText)),
   );
+}
+
+export async function upsertMemo(session: Session, memo: DayMemo): Promise<void> {
+  const row = addSearchText(memo);
+  await session
+    .insert(memoTable)
+    .values(row)
+    .onConflictDoUpdate({ target: memoTable.date, set: row });
+}
+
+export async function deleteMemo(session: Session, date: DayKey): Promise<void> {
+  await session.delete(memoTable).where(eq(memoTable.date, date));
 }

@@ -1,5 +1,5 @@
 /** The `photos` table, and the directory that holds its files. */
-import { between, getTableColumns } from 'drizzle-orm';
+import { between, eq, getTableColumns } from 'drizzle-orm';
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import type { DayRange } from '@/lib/domain/days';
 import type { Photo } from '@/lib/domain/diary/records';
@@ -11,6 +11,7 @@ import type { Session } from './database';
 
 /** Holds the current photo directory and, during an import, the staged one. */
 export const PHOTO_ROOT = 'documents/photos';
+export const THUMBNAIL_ROOT = 'cache/thumbnails';
 
 export const photoTable = sqliteTable('photos', {
   id: text('id').primaryKey(),
@@ -23,10 +24,19 @@ export const photoTable = sqliteTable('photos', {
 
 const { searchText, ...photoColumns } = getTableColumns(photoTable);
 
+function toCaptionColumns(caption: string | null) {
+  return { caption, searchText: toSearchText(caption ?? '') };
+}
+
 /** An import switches the directory in the same transaction that replaces the rows. */
 export async function getPhotoDirectory(session: Session): Promise<FilePath> {
   const directoryName = (await getAppState(session, 'photoDirectory')) ?? 'initial';
   return `${PHOTO_ROOT}/${directoryName}`;
+}
+
+/** Named after `photoDirectory`, so that a restored photo never gets an earlier diary's thumbnail. */
+export function getThumbnailDirectory(photoDirectory: FilePath): FilePath {
+  return `${THUMBNAIL_ROOT}${photoDirectory.slice(PHOTO_ROOT.length)}`;
 }
 
 export async function listPhotos(session: Session, { from, to }: DayRange): Promise<Photo[]> {
@@ -41,6 +51,18 @@ export function insertPhotos(session: Session, photos: readonly Photo[]): Promis
   return insertInBatches(photos, (batch) =>
     session
       .insert(photoTable)
-      .values(batch.map((photo) => ({ ...photo, searchText: toSearchText(photo.caption ?? '') }))),
+      .values(batch.map((photo) => ({ ...photo, ...toCaptionColumns(photo.caption) }))),
   );
+}
+
+export async function updateCaption(
+  session: Session,
+  id: string,
+  caption: string | null,
+): Promise<void> {
+  await session.update(photoTable).set(toCaptionColumns(caption)).where(eq(photoTable.id, id));
+}
+
+export async function deletePhoto(session: Session, id: string): Promise<void> {
+  await session.delete(photoTable).where(eq(photoTable.id, id));
 }

@@ -1,0 +1,16 @@
+/** Which past days Today resurfaces. */
+import { addMonths, getMonthRange, toMonthKey, type DayKey } from '@/lib/domain/days';
+
+export const MEMORY_KINDS = ['yearAgo', 'monthAgo'] as const;
+export type MemoryKind = (typeof MEMORY_KINDS)[number];
+
+const MONTH_OFFSETS: Record<MemoryKind, number> = { yearAgo: -12, monthAgo: -1 };
+
+/** The same day of the earlier month, or that month's last day when it is shorter. */
+export function getMemoryDate(today: DayKey, kind: MemoryKind): DayKey {
+  const currentMonth = toMonthKey(today);
+  const targetMonth = addMonths(currentMonth, MONTH_OFFSETS[kind]);
+  const sameDay = today.replace(currentMonth, targetMonth);
+  const lastDay = getMonthRange(targetMonth).to;
+  return sameDay < lastDay ? sameDay : lastDay;
+}
