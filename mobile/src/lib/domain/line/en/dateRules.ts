@@ -13,6 +13,7 @@ import { anyOf, anyWord, listWords, readNumber, regex } from '@/lib/domain/line/
 import { DAY_PART, type DateValue, type Rule } from '@/lib/domain/line/tokens';
 import { ENGLISH_CONTEXT, WORD_END, WORD_START } from './context';
 import {
+  AMBIGUOUS_RANKED_NOUN,
   RANKED_NOUN,
   STREET_WORD,
   VERB_AFTER_MAY,
