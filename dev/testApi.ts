@@ -1,9 +1,11 @@
 /** `window.galpi`: lets browser tests and benchmarks arrange state through the real services. */
 import type { Services } from '@/lib/services';
+import { actAsSampleFriend, addSampleFriends, createSampleRoom } from './sample/friends';
 import { loadSampleDiary } from './sample/sampleDiary';
 import { setAlarmPermission } from './stand-ins/alarms';
 import { setDevTime } from './stand-ins/device';
 import { getDevState } from './stand-ins/devState';
+import { setNetworkConnected } from './stand-ins/rooms/network';
 
 function createTestApi(services: Services) {
   return {
@@ -11,6 +13,10 @@ function createTestApi(services: Services) {
     getDevState,
     setDevTime,
     setAlarmPermission,
+    setNetworkConnected,
+    createSampleRoom,
+    addSampleFriends: addSampleFriends.bind(null, services),
+    actAsSampleFriend: actAsSampleFriend.bind(null, services),
     loadSampleDiary: loadSampleDiary.bind(null, services),
   };
 }

@@ -16,6 +16,10 @@ body {
 * {
   scrollbar-width: none;
 }
+/* A multiline input grows with its text on the phone. */
+textarea {
+  field-sizing: content;
+}
 
 .picker-input {
   margin-bottom: 16px;

@@ -5,6 +5,8 @@ import type { Clock, DeviceLocale } from '@/lib/ports/device';
 import { createManualLifecycle } from '@/test/doubles/device';
 import { devState } from './devState';
 
+type LocaleWithWeekInfo = Intl.Locale & { getWeekInfo?: () => { firstDay: number } };
+
 export const devClock: Clock = { now: () => Date.now() + devState.get().clockOffsetMs };
 
 export const devLifecycle = createManualLifecycle();
@@ -16,8 +18,11 @@ document.addEventListener('visibilitychange', () => {
 
 export const browserLocale: DeviceLocale = {
   ...deviceLocale,
-  // In a browser, expo-localization passes on Intl's numbering, where Monday is 1 and Sunday 7.
-  getFirstWeekday: () => (deviceLocale.getFirstWeekday() + 1) % DAYS_PER_WEEK,
+  // expo-localization reads `Intl.Locale.weekInfo`, which Chromium has replaced with a method.
+  getFirstWeekday() {
+    const locale = new Intl.Locale(navigator.language) as LocaleWithWeekInfo;
+    return (locale.getWeekInfo?.().firstDay ?? 0) % DAYS_PER_WEEK;
+  },
 };
 
 /** Acts as if the owner changed the time in the system settings and came back. */

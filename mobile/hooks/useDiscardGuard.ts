@@ -8,6 +8,8 @@ export interface DiscardGuard {
   isConfirming: boolean;
   confirmDiscard: () => void;
   cancelDiscard: () => void;
+  /** Lets the next navigation through with no question. */
+  allowLeaving: () => void;
   /** Goes back with no question, for use after a save or a delete. */
   leaveScreen: () => void;
 }
@@ -24,7 +26,12 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): DiscardGuard {
     else setBlockedAction(data.action);
   });
 
+  function allowLeaving(): void {
+    isLeavingAllowed.current = true;
+  }
+
   return {
+    allowLeaving,
     isConfirming: blockedAction !== null,
     cancelDiscard: () => setBlockedAction(null),
     confirmDiscard() {
@@ -32,7 +39,7 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): DiscardGuard {
       if (blockedAction) navigation.dispatch(blockedAction);
     },
     leaveScreen() {
-      isLeavingAllowed.current = true;
+      allowLeaving();
       goBack();
     },
   };

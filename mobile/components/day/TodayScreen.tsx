@@ -1,5 +1,6 @@
 /** The Today tab: the quick-entry line above today's page. */
-import { useLocalSearchParams, useRouter } from 'expo-router';
+import { useLocalSearchParams, useNavigation } from 'expo-router';
+import type { NavigationProp } from 'expo-router/react-navigation';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DayPhotos, MemoryCards } from '@/components/diary';
@@ -14,7 +15,7 @@ import { FirstRunPage } from './FirstRunPage';
 
 export function TodayScreen() {
   const { t } = useTranslation();
-  const router = useRouter();
+  const navigation = useNavigation<NavigationProp<{ index: { compose?: string } }, 'index'>>();
   const today = useToday();
   const emptyDiaryQuery = useIsDiaryEmpty();
   const quickEntryRef = useRef<QuickEntryHandle>(null);
@@ -24,8 +25,8 @@ export function TodayScreen() {
   useEffect(() => {
     if (compose === undefined) return;
     quickEntryRef.current?.focus();
-    router.setParams({ compose: undefined });
-  }, [compose, router]);
+    navigation.setParams({ compose: undefined });
+  }, [compose, navigation]);
 
   function renderPage() {
     if (!emptyDiaryQuery.isSuccess) return <QueryFallback query={emptyDiaryQuery} />;

@@ -1,9 +1,11 @@
 /** A small pill of text. With `onPress` it is a button with a 44 px touch area. */
+import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
 import { Sizes, Spacing } from '@/constants/Layout';
 import type { ColorName } from '@/constants/Tones';
 import { useTheme } from '@/contexts/ThemeContext';
 import { AppText } from './AppText';
+import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 type ChipVariant = 'filled' | 'outlined' | 'free';
@@ -11,6 +13,7 @@ type ChipVariant = 'filled' | 'outlined' | 'free';
 interface ChipProps {
   label: string;
   variant?: ChipVariant;
+  icon?: LucideIcon;
   onPress?: () => void;
   /** Replaces `label` for screen readers. */
   accessibleName?: string;
@@ -22,12 +25,13 @@ const PALETTES: Record<ChipVariant, Record<'fill' | 'border' | 'content', ColorN
   free: { fill: 'free', border: 'free', content: 'freeInk' },
 };
 
-export function Chip({ label, variant = 'filled', onPress, accessibleName }: ChipProps) {
+export function Chip({ label, variant = 'filled', icon, onPress, accessibleName }: ChipProps) {
   const { colors } = useTheme();
   const { fill, border, content } = PALETTES[variant];
   const pill = (
     <View style={[styles.pill, { backgroundColor: colors[fill], borderColor: colors[border] }]}>
-      <AppText variant="label" color={content}>
+      {icon && <Icon icon={icon} size="inline" color={content} />}
+      <AppText variant="label" color={content} style={styles.label}>
         {label}
       </AppText>
     </View>
@@ -49,6 +53,8 @@ const styles = StyleSheet.create({
   },
   pill: {
     minHeight: Sizes.chip,
+    flexDirection: 'row',
+    gap: Spacing.xs,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: Spacing.md - Sizes.hairline,
@@ -56,4 +62,5 @@ const styles = StyleSheet.create({
     borderRadius: Sizes.chip / 2,
     borderWidth: Sizes.hairline,
   },
+  label: { flexShrink: 1 },
 });

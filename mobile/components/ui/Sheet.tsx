@@ -1,7 +1,8 @@
 /** A bottom sheet that is open for as long as it is mounted. */
 import { useEffect, useRef, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Modal, StyleSheet, View } from 'react-native';
 import ActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actions-sheet';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 import { Radii, Spacing } from '@/constants/Layout';
 import { useTheme } from '@/contexts/ThemeContext';
@@ -27,31 +28,43 @@ export function Sheet({
 
   useEffect(() => sheetRef.current?.show(), []);
 
+  const closeSheet = () => sheetRef.current?.hide();
+
+  // The library's own modal takes no accessible name. On Android a modal needs its own gesture root.
   return (
-    <ActionSheet
-      ref={sheetRef}
-      onClose={onClose}
-      animated={!isMotionReduced}
-      gestureEnabled
-      drawUnderStatusBar={false}
-      backdropProps={{ accessible: false, focusable: false }}
-      disableElevation
-      overlayColor={colors.scrim}
-      defaultOverlayOpacity={1}
-      containerStyle={{ ...styles.sheet, backgroundColor: colors.sheet }}
-      CustomHeaderComponent={
-        <SheetHeader {...headerProps} onClose={() => sheetRef.current?.hide()} />
-      }
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={headerProps.title}
+      onRequestClose={closeSheet}
     >
-      {isScrollable ? (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
-      ) : (
-        children
-      )}
-      {footer && <View style={styles.footer}>{footer}</View>}
-    </ActionSheet>
+      <GestureHandlerRootView>
+        <ActionSheet
+          isModal={false}
+          ref={sheetRef}
+          onClose={onClose}
+          animated={!isMotionReduced}
+          gestureEnabled
+          drawUnderStatusBar={false}
+          backdropProps={{ accessible: false, focusable: false }}
+          disableElevation
+          overlayColor={colors.scrim}
+          defaultOverlayOpacity={1}
+          containerStyle={{ ...styles.sheet, backgroundColor: colors.sheet }}
+          CustomHeaderComponent={<SheetHeader {...headerProps} onClose={closeSheet} />}
+        >
+          {isScrollable ? (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+          ) : (
+            children
+          )}
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </ActionSheet>
+      </GestureHandlerRootView>
+    </Modal>
   );
 }
 

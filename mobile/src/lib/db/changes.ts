@@ -13,7 +13,8 @@ export const DATABASE_TOPICS = [
   'busyHours',
 ] as const;
 
-export type ChangeTopic = (typeof DATABASE_TOPICS)[number] | 'settings' | 'alarms' | 'roomSync';
+export type ChangeTopic =
+  (typeof DATABASE_TOPICS)[number] | 'settings' | 'alarms' | 'roomSync' | 'photoImport';
 
 export interface ChangeBus {
   announce(topics: readonly ChangeTopic[]): void;

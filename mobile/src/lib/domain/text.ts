@@ -5,7 +5,20 @@ export function countCharacters(text: string): number {
   return Array.from(text.normalize('NFC')).length;
 }
 
-/** The form stored in `search_text` columns, because SQLite folds case for ASCII only. */
+/**
+ * The form stored in `search_text` columns, because SQLite folds case for ASCII only.
+ * Every offset equals the offset in the composed (NFC) text.
+ */
 export function toSearchText(text: string): string {
-  return text.normalize('NFC').toLowerCase();
+  return (
+    text
+      .normalize('NFC')
+      // The only letter whose lower case is longer.
+      .replace(/İ/g, 'i')
+      .toLowerCase()
+      .replace(/ς/g, 'σ')
+      .replace(/[‘’]/g, "'")
+      .replace(/[“”]/g, '"')
+      .replace(/\s/g, ' ')
+  );
 }

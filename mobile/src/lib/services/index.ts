@@ -14,6 +14,7 @@ export async function startServices(platform: Platform, i18n: I18n) {
   const context = await createServiceContext(platform, i18n);
   const alarms = createAlarmService(context);
   const rooms = createRoomServices(context);
+  const summaries = createSummaryServices(context);
   const widgets = createWidgetService(context);
   const backup = createBackupServices(context, { alarms, rooms, widgets });
 
@@ -26,6 +27,7 @@ export async function startServices(platform: Platform, i18n: I18n) {
     }),
     alarms.start(),
     rooms.start(),
+    summaries.start(),
     widgets.start(),
   ];
 
@@ -33,7 +35,7 @@ export async function startServices(platform: Platform, i18n: I18n) {
     context,
     entries: createEntryService(context),
     diary: createDiaryServices(context),
-    summaries: createSummaryServices(context),
+    summaries,
     alarms,
     rooms,
     widgets,

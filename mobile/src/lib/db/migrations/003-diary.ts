@@ -1,4 +1,4 @@
-/** Photos, day summaries, memos and retrospectives. */
+/** Photos, day summaries, memos, retrospectives, and the covering indexes that search scans. */
 export const DIARY_MIGRATION = `
   CREATE TABLE photos (
     id TEXT PRIMARY KEY,
@@ -36,4 +36,7 @@ export const DIARY_MIGRATION = `
     edited_by_user INTEGER NOT NULL,
     created_at INTEGER NOT NULL
   ) STRICT;
+
+  CREATE INDEX entries_search ON entries (date, search_text);
+  CREATE INDEX photos_search ON photos (date, search_text);
 `;

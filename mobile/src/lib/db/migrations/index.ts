@@ -5,9 +5,10 @@ import { runInTransaction } from '@/lib/db/transaction';
 import { ENTRIES_MIGRATION } from './001-entries';
 import { ROOMS_MIGRATION } from './002-rooms';
 import { DIARY_MIGRATION } from './003-diary';
+import { TEXT_SOURCES_MIGRATION } from './004-text-sources';
 
 /** Append only: a released migration never changes. */
-const MIGRATIONS = [ENTRIES_MIGRATION, ROOMS_MIGRATION, DIARY_MIGRATION];
+const MIGRATIONS = [ENTRIES_MIGRATION, ROOMS_MIGRATION, DIARY_MIGRATION, TEXT_SOURCES_MIGRATION];
 
 async function listPendingMigrations(connection: SqlConnection): Promise<string[]> {
   const rows = await connection.executeQuery('PRAGMA user_version', []);
