@@ -6,6 +6,7 @@ import { formatTimeRange } from '@/lib/domain/rooms/timeLabels';
 import { getWeekStart, MONDAY, type DayKey } from '@/lib/domain/days';
 import type { RoomRelay } from '@/lib/ports/rooms';
 import { createRoomDoubles, type RelayRequest } from './doubles/rooms';
+import { createTableRelay, type BlobRow } from './doubles/tableRelay';
 import { requireInvite } from './roomBuilders';
 import { startTestPhone, type TestPhone } from './testPhone';
 
@@ -18,6 +19,19 @@ export function startPhoneOnRelay(server: RoomRelay): Promise<TestPhone> {
   return startTestPhone((platform) => {
     platform.rooms = createRoomDoubles(server);
   });
+}
+
+/** Two phones on one relay. Every clock reads `Date`, so Jest's fake timers drive them all. */
+export async function startPhonePair() {
+  const blobTable = new Map<string, BlobRow[]>();
+  const clock = { now: () => Date.now() };
+  const server = createTableRelay(blobTable, clock);
+  const startPhone = () =>
+    startTestPhone((platform) => {
+      platform.clock.now = clock.now;
+      platform.rooms = createRoomDoubles(server);
+    });
+  return { blobTable, server, mina: await startPhone(), jun: await startPhone() };
 }
 
 /** Creates a room, confirms its Share Preview and waits for the upload. */
@@ -72,6 +86,20 @@ export async function listSlotLabels(
   const day = week?.days.find((candidate) => candidate.date === date);
   if (!day) throw new Error(`The room has no day ${date}`);
   return day.slots.map((slot) => formatTimeRange(slot, 'en'));
+}
+
+export function listRequestMethods(phone: TestPhone): string[] {
+  return phone.platform.rooms.requests.map((request) => request.method);
+}
+
+export function clearRequests(phone: TestPhone): void {
+  phone.platform.rooms.requests.length = 0;
+}
+
+/** Fetches the room, and returns the names on its member chips. */
+export async function fetchMemberNames({ services: { rooms } }: TestPhone, roomId: string) {
+  await rooms.refreshRoom(roomId);
+  return (await rooms.getRoom(roomId))?.members.map((member) => member.name);
 }
 
 /** Makes every request of `phone` with `method` reject with `error`. */

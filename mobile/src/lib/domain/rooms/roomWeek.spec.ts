@@ -43,7 +43,7 @@ describe('unknown time', () => {
   test.each([
     ['an unreadable blob', null],
     ['a withdrawal', { until: NOW }],
-    ['a withdrawal from a clock that runs ahead', { publishedAt: friday, until: friday }],
+    ['a schedule from a clock that runs days ahead', { publishedAt: friday }],
   ])('%s leaves no slot, and its member is named', (_name, schedule) => {
     expect(buildWeek({ members: [buildMember(1, schedule)] })).toMatchObject({
       hasSlots: false,

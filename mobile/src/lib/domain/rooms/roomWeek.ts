@@ -4,6 +4,7 @@ import {
   DAYS_PER_WEEK,
   getWeekStart,
   listDays,
+  MINUTE_MS,
   MONDAY,
   toDayKey,
   toInstant,
@@ -11,15 +12,16 @@ import {
 } from '@/lib/domain/days';
 import type { Entry } from '@/lib/domain/entries';
 import { clipToWindow, layOutDay, type DayLayout, type MemberAvailability } from './dayLayout';
-import { findFreeSlots, type FreeSlot, type SlotQuery } from './freeSlots';
+import { findFreeSlots, SLOT_STEP_MIN, type FreeSlot, type SlotQuery } from './freeSlots';
 import { getDayInterval, hasOverlap, toMinuteWithinDay, type MinuteRange } from './intervals';
 import type { Member } from './members';
 import { listMemberViews, type MemberView } from './memberViews';
-import type { Block, Room, SlotPreferences } from './room';
+import type { Block, Room, Schedule, SlotPreferences } from './room';
 import { getSharePeriod, type ShareSources } from './share';
 import { getSourceDays, listBusyHoursRows, listEntryRows, toBusyInterval } from './shareRows';
 
 const MIN_MEMBERS_FOR_ALL_BUT_ONE = 3;
+const MAX_CLOCK_SKEW_MS = SLOT_STEP_MIN * MINUTE_MS;
 
 export interface SlotView extends FreeSlot {
   /** The viewer's excluded and all-day entries that collide with the slot. */
@@ -69,6 +71,11 @@ export function getWeekBounds(now: number): { first: DayKey; last: DayKey } {
   };
 }
 
+/** A phone whose clock runs ahead has left out blocks that have not ended yet. */
+function coversPresent({ publishedAt, until }: Omit<Schedule, 'blocks'>, now: number): boolean {
+  return until > publishedAt && publishedAt <= now + MAX_CLOCK_SKEW_MS;
+}
+
 function listAvailabilities(input: WeekInput): MemberAvailability[] {
   const { room, members, entries, busyHours, weekStart, now } = input;
   const week = getDayInterval(weekStart, DAYS_PER_WEEK);
@@ -81,8 +88,7 @@ function listAvailabilities(input: WeekInput): MemberAvailability[] {
   return listMemberViews(room, members, now).map((member) => {
     if (member.isSelf) return { member, until: Infinity, blocks: ownBlocks.filter(isVisible) };
     const stored = members.find(({ id }) => id === member.id);
-    // A withdrawal from a phone whose clock runs ahead must not leave the time until then free.
-    if (!stored?.header || member.sharing === 'withdrawn') {
+    if (!stored?.header || !coversPresent(stored.header, now)) {
       return { member, until: -Infinity, blocks: [] };
     }
     return { member, until: stored.header.until, blocks: stored.blocks.filter(isVisible) };

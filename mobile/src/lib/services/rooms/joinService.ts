@@ -25,6 +25,7 @@ interface FoundRoom {
   offer: JoinOffer;
   roomKey: Uint8Array;
   members: Member[];
+  fetchedAt: number;
 }
 
 function reportProblem(problem: JoinProblem): InviteLookup {
@@ -96,7 +97,8 @@ export function createJoinService({ credentialStore, database, platform }: RoomC
         ...member,
         isCounted: member.id !== stored?.memberId,
       }));
-      ownAttempt.found = { offer: lookup.offer, roomKey: invite.roomKey, members };
+      const fetchedAt = platform.clock.now();
+      ownAttempt.found = { offer: lookup.offer, roomKey: invite.roomKey, members, fetchedAt };
     }
     return lookup;
   }
@@ -104,9 +106,10 @@ export function createJoinService({ credentialStore, database, platform }: RoomC
   /** Names the owner in the room that was last found, after which Share Preview accepts its id. */
   function prepareJoin(form: { label: string }): void {
     if (!attempt.found) throw new Error('prepareJoin requires a lookup with outcome "found"');
-    const { offer, roomKey, members } = attempt.found;
+    const { offer, roomKey, members, fetchedAt } = attempt.found;
     const identity = { ...offer, ...joinRoomFormSchema.parse(form) };
-    attempt.pendingJoin = { ...generateMembership(platform, identity, roomKey), members };
+    const { room, credentials } = generateMembership(platform, identity, roomKey);
+    attempt.pendingJoin = { room: { ...room, fetchedAt }, credentials, members };
   }
 
   function findPendingJoin(roomId: string): PendingJoin | null {

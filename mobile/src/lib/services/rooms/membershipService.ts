@@ -36,6 +36,8 @@ export async function storeDraft(session: Session, draft: Room): Promise<void> {
   const previous = await roomStore.findRoom(session, draft.id);
   if (!previous) return roomStore.insertRoom(session, draft);
   const { memberId, slotPreferences, sharesBusyHours } = previous;
+  // Confirm was pressed twice.
+  if (memberId === draft.memberId) return;
   await queueLeave(session, previous);
   await roomStore.updateRoom(session, memberId, { ...draft, slotPreferences, sharesBusyHours });
 }
@@ -80,8 +82,12 @@ export function createMembershipService(context: RoomContext, sync: RoomSync) {
   async function startOver(roomId: string): Promise<string> {
     const oldRoom = await readRoom(roomId);
     const hasCredentials = (await credentialStore.findCredentials(oldRoom.memberId)) !== null;
-    return saveMembership(generateMembership(platform, oldRoom), async (session) => {
+    const { slotPreferences, sharesBusyHours } = oldRoom;
+    const { room: draft, credentials } = generateMembership(platform, oldRoom);
+    const membership = { room: { ...draft, slotPreferences, sharesBusyHours }, credentials };
+    return saveMembership(membership, async (session) => {
       const room = await roomStore.requireRoom(session, roomId);
+      if (room.status === 'retiring') throw new Error('The room was already started over');
       if (!hasCredentials || !canContactRelay(room)) return endMembership(session, room);
       await roomStore.updateRoom(session, room.memberId, {
         status: 'retiring',

@@ -9,15 +9,11 @@ import { RELAY_STATUS, type RoomRelay, type RoomSnapshot } from '@/lib/ports/roo
 import { hasStatus, requireRelay } from './relayFailures';
 import type { RoomContext } from './roomContext';
 
-/** For a member, 404 means that every blob has expired, or that none was uploaded yet. */
-async function requestSnapshot(
-  relay: RoomRelay,
-  room: Room,
-): Promise<RoomSnapshot | 'notModified'> {
+async function requestSnapshot(relay: RoomRelay, room: Room) {
   try {
     return await relay.getBlobs(room.id, room.etag);
   } catch (error) {
-    if (hasStatus(error, RELAY_STATUS.roomNotFound)) return { blobs: [], etag: null };
+    if (hasStatus(error, RELAY_STATUS.roomNotFound)) return 'notFound';
     throw error;
   }
 }
@@ -38,19 +34,13 @@ function checkRetirement({ status }: Room, retiredBy: string | null): Partial<Ro
   return canRetire && retiredBy !== null ? { status: 'retired', retiredBy } : {};
 }
 
-export async function fetchRoom(
+async function storeSnapshot(
   { database, platform }: RoomContext,
   room: Room,
   roomKey: Uint8Array,
+  snapshot: RoomSnapshot,
 ): Promise<void> {
   const { id: roomId, memberId, kind } = room;
-  const snapshot = await requestSnapshot(requireRelay(platform.rooms), room);
-  const fetchedAt = platform.clock.now();
-  if (snapshot === 'notModified') {
-    await database.write(['roomSync'], (session) => updateRoom(session, memberId, { fetchedAt }));
-    return;
-  }
-
   // Decryption runs outside the database queue, so that saving an entry does not wait for it.
   const storedMembers = await database.read((session) => listMemberSummaries(session, roomId));
   const otherBlobs = snapshot.blobs.filter((blob) => blob.memberId !== memberId);
@@ -67,9 +57,29 @@ export async function fetchRoom(
     await saveMembers(session, roomId, updates);
     await updateRoom(session, memberId, {
       etag: snapshot.etag,
-      fetchedAt,
+      fetchedAt: platform.clock.now(),
       ...checkOwnBlob(currentRoom, snapshot.blobs, roomKey),
       ...checkRetirement(currentRoom, retiredBy),
     });
+  });
+}
+
+export async function fetchRoom(
+  context: RoomContext,
+  room: Room,
+  roomKey: Uint8Array,
+): Promise<void> {
+  const { database, platform } = context;
+  const patchRoom = (patch: Partial<Room>) =>
+    database.write(['roomSync'], (session) => updateRoom(session, room.memberId, patch));
+
+  const snapshot = await requestSnapshot(requireRelay(platform.rooms), room);
+  if (snapshot === 'notModified') return patchRoom({ fetchedAt: platform.clock.now() });
+  if (snapshot !== 'notFound') return storeSnapshot(context, room, roomKey, snapshot);
+  // The room is new or has expired. The members stay until a fetch lists who remains: a proxy
+  // without its relay answers 404 too, and dropping them would make their time look free.
+  return patchRoom({
+    ...checkOwnBlob(room, [], roomKey),
+    fetchedAt: room.fetchedAt ?? platform.clock.now(),
   });
 }

@@ -18,13 +18,21 @@ function canInvite({ status, lastUpload }: Room): boolean {
 
 export function createRoomQueries(context: RoomContext, sync: RoomSync) {
   const { credentialStore, database, planner, platform } = context;
+  const readRoom = (roomId: string) =>
+    database.read((session) => roomStore.findRoom(session, roomId));
+
+  async function hasRoomCredentials(roomId: string): Promise<boolean> {
+    const room = await readRoom(roomId);
+    return room !== null && (await credentialStore.findCredentials(room.memberId)) !== null;
+  }
 
   /** Null once the room has been left or started over. */
-  function getRoom(roomId: string): Promise<RoomView | null> {
+  async function getRoom(roomId: string): Promise<RoomView | null> {
+    // Read first, so that a room left in between reads as gone, not as having lost its key.
+    const hasCredentials = await hasRoomCredentials(roomId);
     return database.read(async (session) => {
       const room = await roomStore.findRoom(session, roomId);
       if (!room || room.status === 'retiring') return null;
-      const hasCredentials = (await credentialStore.findCredentials(room.memberId)) !== null;
       const members = await listMemberSummaries(session, roomId);
       const plan = await planner.readPlan(session, room);
       return {
@@ -67,7 +75,7 @@ export function createRoomQueries(context: RoomContext, sync: RoomSync) {
 
   /** Null unless `RoomView.canInvite`. The code holds the room key: never log or route it. */
   async function getInviteCode(roomId: string): Promise<string | null> {
-    const room = await database.read((session) => roomStore.findRoom(session, roomId));
+    const room = await readRoom(roomId);
     if (!room || !canInvite(room)) return null;
     const roomKey = await credentialStore.findSecret('roomKey', room.memberId);
     return roomKey && formatInviteCode({ kind: room.kind, roomKey });

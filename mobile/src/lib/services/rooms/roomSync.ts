@@ -52,7 +52,12 @@ export function createRoomSync(context: RoomContext) {
     operation: 'remove unused room secrets',
     topics: ['rooms'],
     async reconcile() {
-      if (isRunning) await credentialStore.removeUnusedSecrets();
+      try {
+        await credentialStore.removeUnusedSecrets();
+      } catch (error) {
+        // A run that outlives the services finds the database closed.
+        if (isRunning) throw error;
+      }
     },
   });
 

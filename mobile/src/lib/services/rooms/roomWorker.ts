@@ -1,7 +1,9 @@
 /** Keeps one room in step with the relay. */
 import { findRoomByMemberId } from '@/lib/db/roomStore';
+import type { Room } from '@/lib/domain/rooms/room';
 import { canContactRelay } from '@/lib/domain/rooms/uploadPlan';
 import { RELAY_STATUS } from '@/lib/ports/rooms';
+import type { Credentials } from './credentialStore';
 import { hasStatus } from './relayFailures';
 import { createRelayWorker, type RelayWorker } from './relayWorker';
 import type { RoomContext } from './roomContext';
@@ -26,17 +28,25 @@ export function createRoomWorker(context: RoomContext, memberId: string): RoomWo
     });
   }
 
+  /** The fetch comes first, so that no schedule is sealed with a retired key. */
+  async function fetchAndPublish(room: Room, credentials: Credentials): Promise<void> {
+    isFetchRequested = false;
+    try {
+      await fetchRoom(context, room, credentials.roomKey);
+      await publishRoom(context, memberId, credentials);
+    } catch (error) {
+      // The retry must make a request, or it would clear the failure without a success.
+      isFetchRequested = true;
+      throw error;
+    }
+  }
+
   async function syncRoom(): Promise<number | null> {
     const state = await readSyncState();
     const credentials = await credentialStore.findCredentials(memberId);
     if (!state || !credentials) return null;
     const { room, plan } = state;
-    if (plan.upload || isFetchRequested) {
-      // The fetch comes first, so that no schedule is sealed with a retired key.
-      await fetchRoom(context, room, credentials.roomKey);
-      await publishRoom(context, memberId, credentials);
-      isFetchRequested = false;
-    }
+    if (plan.upload || isFetchRequested) await fetchAndPublish(room, credentials);
     return plan.nextDueAt === null ? null : plan.nextDueAt - platform.clock.now();
   }
 
