@@ -1,5 +1,6 @@
 /** What an empty diary shows: three lines to try, on an otherwise blank ruled page. */
 import ArrowUpLeft from 'lucide-react-native/icons/arrow-up-left';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PageMessage, PrivacyNote } from '@/components/feedback';
@@ -15,9 +16,11 @@ const BLANK_ROW_COUNT = 8;
 
 interface FirstRunPageProps {
   onTryLine: (line: string) => void;
+  /** Follows the examples. */
+  children: ReactNode;
 }
 
-export function FirstRunPage({ onTryLine }: FirstRunPageProps) {
+export function FirstRunPage({ onTryLine, children }: FirstRunPageProps) {
   const { t, i18n } = useTranslation();
   const now = useCurrentMinute();
   const exampleLines = EXAMPLE_KEYS.map((key) => t(`entries.firstRun.examples.${key}`));
@@ -35,6 +38,7 @@ export function FirstRunPage({ onTryLine }: FirstRunPageProps) {
           <Chip label={formatDayAndTime(parseLine(line, now), toDayKey(now), i18n)} />
         </RuledRow>
       ))}
+      {children}
       <View style={styles.blankArea}>
         <View style={StyleSheet.absoluteFill}>
           {Array.from({ length: BLANK_ROW_COUNT }, (_, index) => (

@@ -30,8 +30,14 @@ export function TodayScreen() {
 
   function renderPage() {
     if (!emptyDiaryQuery.isSuccess) return <QueryFallback query={emptyDiaryQuery} />;
-    if (emptyDiaryQuery.data)
-      return <FirstRunPage onTryLine={(line) => quickEntryRef.current?.focus(line)} />;
+    if (emptyDiaryQuery.data) {
+      return (
+        <FirstRunPage onTryLine={(line) => quickEntryRef.current?.focus(line)}>
+          <DayPhotos date={today} />
+          <CloseDayPrompt today={today} />
+        </FirstRunPage>
+      );
+    }
     return (
       <>
         <EntryList date={today} emptyText={t('entries.emptyToday')} />

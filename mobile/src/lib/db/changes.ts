@@ -13,8 +13,7 @@ export const DATABASE_TOPICS = [
   'busyHours',
 ] as const;
 
-export type ChangeTopic =
-  (typeof DATABASE_TOPICS)[number] | 'settings' | 'alarms' | 'roomSync' | 'photoImport';
+export type ChangeTopic = (typeof DATABASE_TOPICS)[number] | 'settings' | 'alarms' | 'roomSync';
 
 export interface ChangeBus {
   announce(topics: readonly ChangeTopic[]): void;

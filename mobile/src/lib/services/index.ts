@@ -14,6 +14,7 @@ export async function startServices(platform: Platform, i18n: I18n) {
   const context = await createServiceContext(platform, i18n);
   const alarms = createAlarmService(context);
   const rooms = createRoomServices(context);
+  const diary = createDiaryServices(context);
   const summaries = createSummaryServices(context);
   const widgets = createWidgetService(context);
   const backup = createBackupServices(context, { alarms, rooms, widgets });
@@ -27,6 +28,7 @@ export async function startServices(platform: Platform, i18n: I18n) {
     }),
     alarms.start(),
     rooms.start(),
+    diary.start(),
     summaries.start(),
     widgets.start(),
   ];
@@ -34,7 +36,7 @@ export async function startServices(platform: Platform, i18n: I18n) {
   return {
     context,
     entries: createEntryService(context),
-    diary: createDiaryServices(context),
+    diary,
     summaries,
     alarms,
     rooms,
