@@ -1,8 +1,8 @@
 /** Photos, the memo and memories. */
-import type { ComponentType } from 'react';
-
+export { formatDayCounts } from './dayCounts';
+export { DayMemoField } from './DayMemoField';
 export { DayPhotos } from './DayPhotos';
+export { MemoryCards } from './MemoryCards';
 export { PhotoButton } from './PhotoButton';
 export { PhotoThumbnail } from './PhotoThumbnail';
-export const DayMemoField: ComponentType<{ date: string }> = () => null;
-export const MemoryCards: ComponentType<{ today: string }> = () => null;
+export { PhotoViewerScreen } from './PhotoViewerScreen';

@@ -32,6 +32,10 @@ export function usePhotoUri(fileName: string, resolution: PhotoResolution) {
   });
 }
 
+export function useSaveCaption() {
+  return useServices().diary.photos.saveCaption;
+}
+
 export function useDeletePhoto() {
   return useMutation({ mutationFn: useServices().diary.photos.deletePhoto });
 }

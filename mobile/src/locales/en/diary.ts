@@ -27,6 +27,9 @@ export const diary = {
     deleteTitle: 'Delete this photo?',
     deleteBody:
       'It leaves your diary for good, with its caption. The original in your photo library isn’t touched.',
+    deleteFailed: 'The photo couldn’t be deleted, and is still in your diary. Try again.',
+    emptyTitle: 'No photos on this day',
+    emptyBody: 'Go back to the day’s page to add some.',
     unreadable: 'This photo’s file can’t be opened. Add it again, or restore it from a backup.',
   },
   memo: {

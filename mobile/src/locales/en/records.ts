@@ -1,2 +1,22 @@
-/** The records screens. */
-export const records = {};
+/** The Records tab and its search. */
+export const records = {
+  retrospective: 'Monthly retrospective',
+  chooseMonth: 'Look back on a month',
+  previewFailed: 'This day couldn’t be read just now. Nothing was lost. Tap to open it.',
+  empty: {
+    title: 'No days to look back on yet',
+    body: 'Each day with a line, a photo or a memo gathers here, newest first.',
+    action: 'Write a line for today',
+  },
+  search: {
+    label: 'Search records',
+    placeholder: 'Search your days…',
+    clear: 'Clear search',
+    hitCount_one: '{{count}} result',
+    hitCount_other: '{{count, number}} results',
+    nothingFound: "Nothing found for '{{query}}'",
+    nothingFoundHint:
+      'Galpi looked in your entries, summaries, memos and photo captions. Try a shorter word.',
+    kinds: { summary: 'Day summary', memo: 'Memo', caption: 'Photo caption' },
+  },
+};

@@ -26,6 +26,9 @@ export const diary: Translation<typeof english> = {
     delete: '사진 삭제',
     deleteTitle: '이 사진을 삭제할까요?',
     deleteBody: '사진과 설명이 일기에서 지워지고 되돌릴 수 없어요. 앨범의 원본은 그대로 남아요.',
+    deleteFailed: '사진을 삭제하지 못했어요. 사진은 일기에 그대로 있어요. 다시 시도해 주세요.',
+    emptyTitle: '이날은 사진이 없어요',
+    emptyBody: '그날의 페이지에서 사진을 추가할 수 있어요.',
     unreadable: '사진 파일을 열 수 없어요. 사진을 다시 추가하거나 백업에서 복원해 주세요.',
   },
   memo: {

@@ -1,8 +1,14 @@
 /** Which past days Today resurfaces. */
 import { addMonths, getMonthRange, toMonthKey, type DayKey } from '@/lib/domain/days';
+import type { DayPreview } from './dayPreview';
 
 export const MEMORY_KINDS = ['yearAgo', 'monthAgo'] as const;
-export type MemoryKind = (typeof MEMORY_KINDS)[number];
+type MemoryKind = (typeof MEMORY_KINDS)[number];
+
+export interface Memory {
+  kind: MemoryKind;
+  preview: DayPreview;
+}
 
 const MONTH_OFFSETS: Record<MemoryKind, number> = { yearAgo: -12, monthAgo: -1 };
 
@@ -13,4 +19,9 @@ export function getMemoryDate(today: DayKey, kind: MemoryKind): DayKey {
   const sameDay = today.replace(currentMonth, targetMonth);
   const lastDay = getMonthRange(targetMonth).to;
   return sameDay < lastDay ? sameDay : lastDay;
+}
+
+/** A memo alone does not bring a day back. */
+export function isMemorable({ entryCount, photoCount, hasSummary }: DayPreview): boolean {
+  return entryCount > 0 || photoCount > 0 || hasSummary;
 }

@@ -5,6 +5,7 @@ import { createReconciler } from '@/lib/services/reconciler';
 import { createMemoService } from './memoService';
 import { createPhotoImporter } from './photoImporter';
 import { createPhotoService } from './photoService';
+import { createRecordService } from './recordService';
 import { createThumbnailCache } from './thumbnailCache';
 
 export function createDiaryServices(context: ServiceContext) {
@@ -28,6 +29,7 @@ export function createDiaryServices(context: ServiceContext) {
     photos,
     photoImporter,
     memos: createMemoService(context),
+    records: createRecordService(context),
     start(): Unsubscribe {
       const subscriptions = reconcilers.map((reconciler) => reconciler.start());
       return () => subscriptions.forEach((unsubscribe) => unsubscribe());

@@ -1,0 +1,2 @@
+/** Records. */
+export { RecordsScreen as default } from '@/components/records';

@@ -1,0 +1,2 @@
+/** The list of recorded days, and search. */
+export { RecordsScreen } from './RecordsScreen';

@@ -1,0 +1,121 @@
+/** Substring search over the `search_text` columns. A page and its count read each row once. */
+import { and, count, desc, eq, inArray, lte, sql, type SQL } from 'drizzle-orm';
+import { addDays, type DayKey } from '@/lib/domain/days';
+import type { SearchHit, SearchPage } from '@/lib/domain/diary/search';
+import type { Session } from './database';
+import { entryTable } from './entryStore';
+import { memoTable } from './memoStore';
+import { photoTable } from './photoStore';
+import type { RecordTable } from './recordQueries';
+import { summaryTable } from './summaryStore';
+
+interface SearchRequest {
+  /** A non-empty result of `toSearchTerm`. */
+  term: string;
+  lastDay: DayKey;
+  /** The page ends with the day that holds this many hits in total. */
+  pageSize: number;
+}
+
+interface SearchSource {
+  table: RecordTable;
+  listHits: (session: Session, condition: SQL | undefined) => Promise<SearchHit[]>;
+}
+
+async function listSummaryHits(session: Session, condition?: SQL): Promise<SearchHit[]> {
+  const { date, text } = summaryTable;
+  const firstPhoto = session
+    .select({ fileName: photoTable.fileName })
+    .from(photoTable)
+    .where(eq(photoTable.date, date))
+    .orderBy(photoTable.takenAt)
+    .limit(1);
+  const rows = await session
+    .select({ date, text, fileName: sql<string | null>`${firstPhoto}` })
+    .from(summaryTable)
+    .where(condition);
+  return rows.map((row) => ({ ...row, kind: 'summary', id: row.date }));
+}
+
+async function listMemoHits(session: Session, condition?: SQL): Promise<SearchHit[]> {
+  const { date, text } = memoTable;
+  const rows = await session.select({ date, text }).from(memoTable).where(condition);
+  return rows.map((row) => ({ ...row, kind: 'memo', id: row.date, fileName: null }));
+}
+
+async function listEntryHits(session: Session, condition?: SQL): Promise<SearchHit[]> {
+  const { id, date, text, startMin, endMin, done, createdAt } = entryTable;
+  const rows = await session
+    .select({ id, date, text, startMin, endMin, done })
+    .from(entryTable)
+    .where(condition)
+    .orderBy(date, startMin, createdAt);
+  return rows.map((row) => ({ ...row, kind: 'entry' }));
+}
+
+async function listCaptionHits(session: Session, condition?: SQL): Promise<SearchHit[]> {
+  const { id, date, caption, fileName, takenAt } = photoTable;
+  const rows = await session
+    .select({ id, date, text: caption, fileName })
+    .from(photoTable)
+    .where(condition)
+    .orderBy(date, takenAt);
+  return rows.map((row) => ({ ...row, kind: 'caption', text: row.text ?? '' }));
+}
+
+/** In the order in which a day's hits are listed. */
+const SEARCH_SOURCES: SearchSource[] = [
+  { table: summaryTable, listHits: listSummaryHits },
+  { table: memoTable, listHits: listMemoHits },
+  { table: entryTable, listHits: listEntryHits },
+  { table: photoTable, listHits: listCaptionHits },
+];
+
+// `instr` has no wildcards, and unlike FTS it finds a word inside a longer one.
+function containsTerm(table: RecordTable, term: string): SQL {
+  return sql`instr(${table.searchText}, ${term}) > 0`;
+}
+
+/** The dates of the table's latest `pageSize` hits, and the count of all its hits. */
+async function scanTable(session: Session, table: RecordTable, request: SearchRequest) {
+  const { term, lastDay, pageSize } = request;
+  const matchUpTo = (day: DayKey) => and(lte(table.date, day), containsTerm(table, term));
+  const rows = await session
+    .select({ date: table.date })
+    .from(table)
+    .where(matchUpTo(lastDay))
+    .orderBy(desc(table.date))
+    .limit(pageSize);
+  const dates = rows.map((row) => row.date);
+  const stopDay = dates[pageSize - 1];
+  if (stopDay === undefined) return { dates, hitCount: dates.length };
+
+  // The count resumes at the day on which the limit stopped the scan.
+  const [older] = await session.select({ count: count() }).from(table).where(matchUpTo(stopDay));
+  return { dates, hitCount: dates.indexOf(stopDay) + (older?.count ?? 0) };
+}
+
+export async function searchRecords(session: Session, request: SearchRequest): Promise<SearchPage> {
+  const scans = [];
+  for (const source of SEARCH_SOURCES) {
+    scans.push({ ...source, ...(await scanTable(session, source.table, request)) });
+  }
+  const hitDates = scans.flatMap((scan) => scan.dates);
+  const pageDays = [...new Set(hitDates.sort().reverse().slice(0, request.pageSize))];
+
+  const hits: SearchHit[] = [];
+  for (const { table, dates, listHits } of scans) {
+    const days = pageDays.filter((day) => dates.includes(day));
+    if (days.length === 0) continue;
+    const condition = and(inArray(table.date, days), containsTerm(table, request.term));
+    hits.push(...(await listHits(session, condition)));
+  }
+
+  const remainingCount = scans.reduce((sum, scan) => sum + scan.hitCount, 0);
+  const oldestDay = pageDays.at(-1);
+  return {
+    hits: pageDays.flatMap((day) => hits.filter((hit) => hit.date === day)),
+    remainingCount,
+    nextCursor: oldestDay && remainingCount > hits.length ? addDays(oldestDay, -1) : null,
+  };
+}
