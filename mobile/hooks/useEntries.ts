@@ -1,5 +1,6 @@
 /** Queries for entries. */
 import { useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import { useServices } from '@/contexts/ServicesContext';
 import { getMonthRange, type DayKey, type MonthKey } from '@/lib/domain/days';
 import { groupByDate } from '@/lib/domain/monthGrid';
@@ -17,9 +18,12 @@ export function useDayEntries(date: DayKey) {
 
 export function useMonthEntries(month: MonthKey) {
   const { entries } = useServices();
+  const isFocused = useIsFocused();
   return useQuery({
     queryKey: ['entries', 'month', month],
     queryFn: async () => groupByDate(await entries.listEntries(getMonthRange(month))),
+    // A hidden calendar catches up when it is shown, not on each tick elsewhere.
+    enabled: isFocused,
     meta,
   });
 }

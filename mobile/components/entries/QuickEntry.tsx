@@ -45,7 +45,7 @@ export function QuickEntry({ date, ref }: QuickEntryProps) {
   useImperativeHandle(ref, () => ({ focus: focusInput }));
 
   return (
-    <View>
+    <View testID="quick-entry">
       <View style={styles.line}>
         <Icon icon={PenLine} color={line.text ? 'ink' : 'faded'} />
         <PlainInput
