@@ -1,4 +1,22 @@
-/** The sentence in Entry Edit that says how an entry will be shared. */
+/** What the quick-entry chip and Entry Edit say about how an entry will be shared. */
+import { useTranslation } from 'react-i18next';
+import { useCurrentMinute } from '@/hooks/useClock';
 import type { EntryDraft } from '@/lib/domain/entries';
+import { SHARED_DAY_COUNT } from '@/lib/domain/rooms/room';
+import { getShareNotice, type ShareNotice } from '@/lib/domain/rooms/shareNotice';
+import { useRecipients } from './useRooms';
 
-export const useSharingHint: (draft: EntryDraft) => string | undefined = () => undefined;
+export function useShareNotice(draft: EntryDraft): ShareNotice | null {
+  const { data: recipients = [] } = useRecipients();
+  return getShareNotice(draft, recipients, useCurrentMinute());
+}
+
+/** Undefined when the entry will not be sent anywhere. */
+export function useSharingHint(draft: EntryDraft): string | undefined {
+  const { t } = useTranslation();
+  const notice = useShareNotice(draft);
+  if (!notice?.isShared) return undefined;
+  const content = notice.withTitle ? 'withTitle' : 'busyOnly';
+  const timing = notice.isLater ? 'later' : 'now';
+  return t(`rooms.notice.${content}.${timing}`, { dayCount: SHARED_DAY_COUNT });
+}

@@ -1,0 +1,2 @@
+/** The usual busy hours. */
+export { BusyHoursScreen as default } from '@/components/rooms';

@@ -1,0 +1,2 @@
+/** View Together: the list of rooms. */
+export { RoomListScreen as default } from '@/components/rooms';

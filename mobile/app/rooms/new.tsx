@@ -1,0 +1,2 @@
+/** Creating a room. */
+export { CreateRoomScreen as default } from '@/components/rooms';

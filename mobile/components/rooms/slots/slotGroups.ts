@@ -1,0 +1,58 @@
+/** Groups a week's slots by who can come. */
+import type { DayKey } from '@/lib/domain/days';
+import type { MemberView } from '@/lib/domain/rooms/memberViews';
+import type { RoomDay, RoomWeek, SlotView } from '@/lib/domain/rooms/roomWeek';
+
+export interface Attendance {
+  freeMembers: MemberView[];
+  /** Those counted out, and the one who is missing from an all-but-one slot. */
+  absentMembers: MemberView[];
+}
+
+export interface SlotGroup {
+  id: string;
+  attendance: Attendance;
+  days: { date: DayKey; slots: SlotView[] }[];
+}
+
+export interface SlotChoice {
+  slot: SlotView;
+  attendance: Attendance;
+}
+
+function buildGroup(
+  { members, days }: RoomWeek,
+  missingMemberId: string | null,
+  getSlots: (day: RoomDay) => SlotView[],
+): SlotGroup {
+  const isFree = ({ id, isCounted }: MemberView) => isCounted && id !== missingMemberId;
+  return {
+    id: missingMemberId ?? 'everyone',
+    attendance: {
+      freeMembers: members.filter(isFree),
+      absentMembers: members.filter((member) => !isFree(member)),
+    },
+    days: days
+      .map((day) => ({ date: day.date, slots: getSlots(day) }))
+      .filter(({ slots }) => slots.length > 0),
+  };
+}
+
+/** One group for all counted members, or else one for each member whose absence opens a slot. */
+export function listSlotGroups(week: RoomWeek): SlotGroup[] {
+  if (week.hasSlots) return [buildGroup(week, null, (day) => day.slots)];
+  return week.members
+    .map(({ id }) =>
+      buildGroup(week, id, (day) =>
+        day.allButOneSlots.filter(({ missingMember }) => missingMember.id === id),
+      ),
+    )
+    .filter(({ days }) => days.length > 0);
+}
+
+/** The days that have no slot although their hours have not all elapsed. */
+export function listDaysWithoutSlots({ days, window }: RoomWeek): DayKey[] {
+  return days
+    .filter(({ slots, past }) => slots.length === 0 && past?.endMin !== window.endMin)
+    .map(({ date }) => date);
+}
