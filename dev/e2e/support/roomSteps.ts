@@ -12,11 +12,6 @@ export interface SharedRoom {
 
 const DEFAULT_ROOM: RoomIdentity = { kind: 'friend', name: 'Book club', label: 'Mina' };
 
-/** Excludes the screens further back in the stack, which stay in the page. */
-export function getVisibleText({ page }: Phone, text: string | RegExp): Locator {
-  return page.getByText(text).filter({ visible: true });
-}
-
 export function getSheet({ page }: Phone): Locator {
   return page.getByRole('dialog').last();
 }
@@ -98,6 +93,20 @@ export function getConfirmButton(phone: Phone): Locator {
 export async function startScan(phone: Phone, answer: 'accept' | 'dismiss'): Promise<void> {
   phone.page.once('dialog', (dialog) => void dialog[answer]());
   await phone.getButton(phone.t('rooms.join.scan')).click();
+}
+
+/** From the room screen. */
+export async function leaveOpenRoom(phone: Phone): Promise<void> {
+  for (const key of ['details.open', 'leave.action', 'leave.confirm'] as const) {
+    await phone.getButton(phone.t(`rooms.${key}`)).click();
+  }
+}
+
+/** `time` is `HH:mm`. */
+export async function pickTime(phone: Phone, rowName: RegExp, time: string): Promise<void> {
+  await phone.getButton(rowName).click();
+  await phone.page.locator('input[type=time]').fill(time);
+  await phone.getButton(phone.t('common.done')).click();
 }
 
 export function setNetworkConnected({ page }: Phone, isConnected: boolean): Promise<void> {

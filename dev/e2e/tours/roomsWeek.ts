@@ -53,7 +53,7 @@ export const tourRoom: Tour = async (phone, inspectScreen) => {
 };
 
 export const tourRoomSizes: Tour = async (phone, inspectScreen) => {
-  const { page, t } = phone;
+  const { t } = phone;
   const roomId = await openRoomOfThree(phone);
   const chips = steps.getMemberChips(phone);
   for (const memberCount of [4, 6, 12]) {

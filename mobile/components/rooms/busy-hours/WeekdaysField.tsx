@@ -38,7 +38,9 @@ export function WeekdaysField() {
               onPress={() => setWeekdayChecked(getWeekday(day), !isChecked)}
               style={styles.touchArea}
             >
-              <View style={[styles.circle, { borderColor: colors.rule }, isChecked && checkedStyle]}>
+              <View
+                style={[styles.circle, { borderColor: colors.rule }, isChecked && checkedStyle]}
+              >
                 <AppText
                   variant="label"
                   color={isChecked ? 'paper' : 'faded'}

@@ -48,7 +48,12 @@ export function ScannerPanel({ onScan }: { onScan: (text: string) => void }) {
       {status === 'failed' && (
         <Notice isAlert icon={CameraOff} message={t('rooms.join.cameraFailed')} />
       )}
-      <Button variant="secondary" icon={ScanLine} label={t('rooms.join.scan')} onPress={startScan} />
+      <Button
+        variant="secondary"
+        icon={ScanLine}
+        label={t('rooms.join.scan')}
+        onPress={startScan}
+      />
     </>
   );
 }

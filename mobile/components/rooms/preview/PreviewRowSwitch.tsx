@@ -81,7 +81,9 @@ export const PreviewRowSwitch = memo(function PreviewRowSwitch(props: PreviewRow
         </View>
         <View style={styles.texts}>
           <AppText color={isShared ? 'ink' : 'faded'}>{headline}</AppText>
-          {source !== null && <SourceLine icon={entryText === null ? Repeat : Lock} text={source} />}
+          {source !== null && (
+            <SourceLine icon={entryText === null ? Repeat : Lock} text={source} />
+          )}
           {recipients !== null && (
             <AppText variant="hint" color="accent">
               {recipients}

@@ -9,7 +9,12 @@ import { useFormatDate, useLanguage } from '@/hooks/useFormatDate';
 import type { RoomWeek, SlotView } from '@/lib/domain/rooms/roomWeek';
 import { formatTimeRange } from '@/lib/domain/rooms/timeLabels';
 import { formatAttendance } from './attendanceLabel';
-import { listDaysWithoutSlots, listSlotGroups, type SlotChoice, type SlotGroup } from './slotGroups';
+import {
+  listDaysWithoutSlots,
+  listSlotGroups,
+  type SlotChoice,
+  type SlotGroup,
+} from './slotGroups';
 
 interface SlotListProps {
   week: RoomWeek;

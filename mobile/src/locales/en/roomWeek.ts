@@ -45,7 +45,8 @@ export const roomWeek = {
     chatText: 'How about {{day}}, {{time}}?',
   },
   missing: {
-    after: '{{name}}’s schedule is missing after {{day}}, {{time}}. Hatched time is never suggested.',
+    after:
+      '{{name}}’s schedule is missing after {{day}}, {{time}}. Hatched time is never suggested.',
     allWeek: {
       shared: '{{name}}’s schedule is missing for this week. It returns when they open Galpi.',
       withdrawn: '{{name}} isn’t sharing right now, so their time is unknown.',

@@ -34,7 +34,10 @@ export const roomInvites: Translation<typeof english> = {
     share: '공유하기',
     message:
       '“{{roomName}}” 방에서 시간을 맞춰 봐요. 이 메시지를 복사한 뒤 갈피에서 달력 › 함께 보기 › 코드로 참여하기를 열어 주세요.',
-    opening: { title: '방을 여는 중이에요…', body: '내 일정을 보내고 나면 초대장이 여기에 나와요.' },
+    opening: {
+      title: '방을 여는 중이에요…',
+      body: '내 일정을 보내고 나면 초대장이 여기에 나와요.',
+    },
     delayed: {
       title: '초대장이 아직 준비되지 않았어요',
       body: '방은 이 휴대폰에 저장되어 있어요. 내 일정을 보내는 대로 초대장이 나와요.',

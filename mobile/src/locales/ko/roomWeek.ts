@@ -48,7 +48,8 @@ export const roomWeek: Translation<typeof english> = {
     chatText: '{{day}} {{time}} 어때요?',
   },
   missing: {
-    after: '{{name}} 님의 일정은 {{day}} {{time}}까지만 알 수 있어요. 빗금 친 시간은 추천하지 않아요.',
+    after:
+      '{{name}} 님의 일정은 {{day}} {{time}}까지만 알 수 있어요. 빗금 친 시간은 추천하지 않아요.',
     allWeek: {
       shared: '{{name}} 님의 이 주 일정을 아직 받지 못했어요. 상대가 갈피를 열면 채워져요.',
       withdrawn: '{{name}} 님이 공유를 멈춰서 언제 되는지 알 수 없어요.',
