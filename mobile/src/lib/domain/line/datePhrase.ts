@@ -1,8 +1,9 @@
 /** Chooses the date of a line among its date tokens. */
 import { getWeekday } from '@/lib/domain/days';
 import { isAdjacent, skipLeadingWords, skipTrailingWords } from './context';
+import { ENGLISH_CONTEXT } from './en/context';
 import { KOREAN_CONTEXT } from './ko/context';
-import { anyOf, createForwardSkip, createForwardTest, regex } from './patterns';
+import { createBackwardTest, createForwardSkip, createForwardTest, regex } from './patterns';
 import type { DateToken, ScannedLine, Span, Token } from './tokens';
 
 /** Adjacent tokens that name one day, such as `Fri, Mar 5`. `token` is the one that counts. */
@@ -11,12 +12,15 @@ export interface DatePhrase extends Span {
 }
 
 const FORM_SCORES = { numeric: 1, relative: 1, dayOfMonth: 0, weekday: 0, weekdayLabel: -3 };
+const BESIDE_TIME_SCORE = 4;
+/** With a preposition or a particle: `by friday`, `내일까지`. */
 const ATTACHED_SCORE = 2;
+/** Joined to other letters, so that any date that stands alone wins. */
 const JOINED_SCORE = -10;
 
 const isSyllableAt = createForwardTest('[가-힣]');
-const mayContinueAt = createForwardTest(anyOf(KOREAN_CONTEXT.recurrence, ' ?[~-]'));
-const hasRecurrenceAfter = createForwardTest(KOREAN_CONTEXT.recurrence);
+const hasDatePrefixBefore = createBackwardTest(ENGLISH_CONTEXT.datePrefix);
+const hasDateSuffixAfter = createForwardTest(KOREAN_CONTEXT.dateSuffix);
 const hasLastDayAfter = createForwardTest(regex`[~-]\d`);
 const skipRangeDash = createForwardSkip(' ?[~-] ?');
 const skipRangeJoiner = createForwardSkip(' ?(?:[~-]|부터|에서|to|until|till|through|thru) ?');
@@ -73,12 +77,9 @@ function scorePhrase(text: string, phrase: DatePhrase, timeSpans: Span[]): numbe
   const start = skipLeadingWords(text, phrase.start);
   const end = skipTrailingWords(text, phrase.end);
   if (isSyllableAt(text, end) && !isCovered(end, timeSpans)) return formScore + JOINED_SCORE;
+  if (isBesideTime(text, phrase, timeSpans)) return formScore + BESIDE_TIME_SCORE;
   const hasAttachingWord = start < phrase.start || end > phrase.end;
-  return (
-    formScore +
-    (hasAttachingWord ? ATTACHED_SCORE : 0) +
-    (isBesideTime(text, phrase, timeSpans) ? 2 * ATTACHED_SCORE : 0)
-  );
+  return formScore + (hasAttachingWord ? ATTACHED_SCORE : 0);
 }
 
 /** The best-scoring date, the first among equals. The last day of a range of days never counts. */
@@ -115,13 +116,13 @@ export function findDatePhrase(
 /** True when removing the date would lose what the entry cannot hold: `3/5~3/7`, `월요일마다`. */
 export function staysInTitle(
   { text, tokens }: ScannedLine,
-  { token, end }: DatePhrase,
+  { token, start, end }: DatePhrase,
   timeSpans: Span[],
 ): boolean {
   if (token.staysInTitle) return token.staysInTitle === 'always' || timeSpans.length === 0;
-  if (!mayContinueAt(text, end)) return false;
-  if (hasRecurrenceAfter(text, end)) return true;
-  if (hasLastDayAfter(text, end)) return !isCovered(end + 1, timeSpans);
+  if (hasDatePrefixBefore(text, start) || hasDateSuffixAfter(text, end)) return true;
   const lastDayStart = skipRangeDash(text, end);
+  if (lastDayStart === end || isCovered(lastDayStart, timeSpans)) return false;
+  if (hasLastDayAfter(text, end)) return true;
   return tokens.some((other) => isDateToken(other) && other.start === lastDayStart);
 }

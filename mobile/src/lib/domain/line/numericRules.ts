@@ -11,7 +11,9 @@ const NUMBER = regex`(\d{1,2})`;
 const NUMBER_END = regex`(?![.:/]?\d|,\d{3}|%)`;
 const NO_RATIO_LABEL = `(?<!${anyOf(KOREAN_CONTEXT.ratioLabel, ENGLISH_CONTEXT.ratioLabel)})`;
 const NO_UNIT = `(?!${anyOf('[°$€+=]', KOREAN_CONTEXT.numberUnit, ENGLISH_CONTEXT.numberUnit)})`;
-const NO_FRACTION_UNIT = `(?!${anyOf(KOREAN_CONTEXT.fractionUnit, ENGLISH_CONTEXT.fractionUnit)})`;
+const COMMON_FRACTION = regex`\b(?:1/[2-8]|2/[345]|3/[458]|4/[45])`;
+const FRACTION_UNIT = anyOf(KOREAN_CONTEXT.fractionUnit, ENGLISH_CONTEXT.fractionUnit);
+const NO_FRACTION_UNIT = `(?!(?<=${COMMON_FRACTION})${FRACTION_UNIT})`;
 
 export const NUMERIC_RULES: Rule[] = [
   {

@@ -1,6 +1,12 @@
 /** Decides whether a clock time is joined to a later one as a range. */
 import { countDaysBetween, getWeekday } from '@/lib/domain/days';
-import { hasCountedNounAfter, hasLabelBefore, hasTimeMarkerBefore, isAdjacent } from './context';
+import {
+  hasCountedNounAfter,
+  hasLabelBefore,
+  hasStreetNameAfter,
+  hasTimeMarkerBefore,
+  isAdjacent,
+} from './context';
 import { countDaysToWeekday } from './dateValues';
 import { ENGLISH_CONTEXT } from './en/context';
 import { KOREAN_CONTEXT } from './ko/context';
@@ -33,6 +39,7 @@ const RANGE_FORMS = [DASH_FORM, ...KOREAN_CONTEXT.rangeForms, ...ENGLISH_CONTEXT
 const MAX_TOKENS_BETWEEN_CLOCKS = 4;
 /** Long enough for a short title: `6pm babysitting at Ann's until 9pm`. */
 const MAX_GAP_LENGTH = 32;
+const MAX_LOW_SCORE = 3;
 
 function findNextClockIndex({ tokens }: ScannedLine, startIndex: number): number {
   let index = startIndex + 1;
@@ -45,14 +52,29 @@ function findNextClockIndex({ tokens }: ScannedLine, startIndex: number): number
   return index;
 }
 
-/** True for `2-3 people`, `pages 10-12`, `1-1`, `3-0`, `3.20-4.50` and `room 2 - 3pm`. */
+function isMarked(text: string, clock: ClockToken): boolean {
+  return clock.form !== 'bare' || hasTimeMarkerBefore(text, clock.start);
+}
+
+/** True for `1-1`, `3-0` and `2-1`, none of which is a plausible range of hours. */
+function isScore(text: string, first: ClockToken, second: ClockToken): boolean {
+  const isLowScore = first.hour <= MAX_LOW_SCORE && second.hour < first.hour;
+  return isLowScore || first.hour === second.hour || text.slice(second.start, second.end) === '0';
+}
+
+/** True for `2-3 people`, `pages 10-12`, a score, `3.20-4.50` and `room 2 - 3pm`. */
 function isNumberRange(text: string, start: ClockToken, end: ClockToken): boolean {
-  if (end.form === 'bare' && hasCountedNounAfter(text, end.end)) return true;
-  if (start.form !== 'bare' || hasTimeMarkerBefore(text, start.start)) return false;
+  const isCountOrAddress = hasCountedNounAfter(text, end.end) || hasStreetNameAfter(text, end.end);
+  if (end.form === 'bare' && isCountOrAddress) return true;
+  if (isMarked(text, start)) return false;
   if (end.form !== 'bare')
     return text.startsWith(' - ', start.end) && hasLabelBefore(text, start.start);
-  const isScore = start.hour === end.hour || text.slice(end.start, end.end) === '0';
-  return isScore || start.minute > 0 || end.minute > 0 || hasLabelBefore(text, start.start);
+  return (
+    isScore(text, start, end) ||
+    start.minute > 0 ||
+    end.minute > 0 ||
+    hasLabelBefore(text, start.start)
+  );
 }
 
 function countDaysToEnd(line: ScannedLine, endDate: DateToken): number {
@@ -65,6 +87,17 @@ function countDaysToEnd(line: ScannedLine, endDate: DateToken): number {
     : countDaysBetween(startDate, endDate.date);
 }
 
+function findRangeForm(text: string, start: ClockToken, end: ClockToken, gap: Span) {
+  const gapText = text.slice(gap.start, gap.end);
+  return RANGE_FORMS.find(
+    ({ matchesBefore, between, matchesAfter, needsMarkedStart }) =>
+      between.test(gapText) &&
+      matchesBefore(text, start.start) &&
+      matchesAfter(text, end.end) &&
+      (!needsMarkedStart || (gap.start === start.end && isMarked(text, start))),
+  );
+}
+
 export function findRangeEnd(
   line: ScannedLine,
   start: ClockToken,
@@ -75,34 +108,22 @@ export function findRangeEnd(
   if (!nextToken || nextToken.start - start.end > MAX_GAP_LENGTH) return null;
   const clockIndex = findNextClockIndex(line, startIndex);
   const clock = tokens[clockIndex];
-  if (clock?.kind !== 'clock') return null;
-  const isStartMarked = start.form !== 'bare' || hasTimeMarkerBefore(text, start.start);
+  if (clock?.kind !== 'clock' || isNumberRange(text, start, clock)) return null;
 
   // The joining text is the last gap that fits a form; the tokens after it belong to the end.
   for (let firstIndex = clockIndex; firstIndex > startIndex; firstIndex--) {
     const previous = tokens[firstIndex - 1] ?? start;
     const first = tokens[firstIndex] ?? clock;
-    const gapText = text.slice(previous.end, first.start);
-    const form = RANGE_FORMS.find(
-      ({ matchesBefore, between, matchesAfter, needsMarkedStart }) =>
-        (!needsMarkedStart || (isStartMarked && previous === start)) &&
-        between.test(gapText) &&
-        matchesBefore(text, start.start) &&
-        matchesAfter(text, clock.end),
-    );
-    if (!form) {
-      if (isAdjacent(text, previous, first)) continue;
-      return null;
-    }
+    const gap = { start: previous.end, end: first.start };
+    const form = findRangeForm(text, start, clock, gap);
+    if (!form && isAdjacent(text, previous, first)) continue;
+    if (!form || (previous !== start && !isAdjacent(text, start, nextToken))) return null;
 
-    const afterStart = tokens[startIndex + 1] ?? clock;
-    if (previous !== start && !isAdjacent(text, start, afterStart)) return null;
-    if (isNumberRange(text, start, clock)) return null;
-    const spans = form.isDetached ? [] : [{ start: previous.end, end: first.start }];
+    const spans = form.isDetached ? [] : [gap];
     if (first.kind !== 'date') return { clock, clockIndex, firstIndex, spans, dayOffset: 0 };
 
     const dayOffset = countDaysToEnd(line, first);
-    if (!isStartMarked || dayOffset < 0 || dayOffset > 1) return null;
+    if (!isMarked(text, start) || dayOffset < 0 || dayOffset > 1) return null;
     spans.push({ start: first.start, end: clock.start });
     return { clock, clockIndex, firstIndex, spans, dayOffset };
   }

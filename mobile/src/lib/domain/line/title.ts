@@ -92,7 +92,7 @@ function removeSpans(typedText: string, sortedSpans: Span[]): string {
     const span = sortedSpans[index];
     const words = span?.start === keptFrom ? '' : typedText.slice(keptFrom, span?.start).trim();
     if (words) title = title ? appendWords(title, words) : words;
-    if (span) keptFrom = span.end;
+    if (span) keptFrom = Math.max(keptFrom, span.end);
   }
   return title;
 }

@@ -72,7 +72,10 @@ export interface Rule {
   /** For a match that starts with a numeral, the words or signs that can follow the numeral. */
   afterNumeral?: string[];
   pattern: string;
-  /** Returns null to leave the whole match in the title, unread by later rules. */
+  /**
+   * Returns null to leave the whole match in the title, unread by later rules.
+   * Groups are destructured by number, which an interpreter does faster than array destructuring.
+   */
   read: (match: RegExpExecArray, today: DayKey) => TokenValue | null;
 }
 

@@ -2,13 +2,12 @@
 import { anyOf, anyWord, regex } from '@/lib/domain/line/patterns';
 import type { RangeForm } from '@/lib/domain/line/tokens';
 import {
-  COUNT_UNIT,
+  AMBIGUOUS_UNIT,
   COUNTED_NOUN,
-  FRACTION_WORD,
-  MEASURE_UNIT,
   NUMBER_LABEL,
   RATIO_LABEL,
   STREET_WORD,
+  UNIT,
 } from './lookAlikes';
 import { NAMED_HOURS } from './words';
 
@@ -56,16 +55,15 @@ export const ENGLISH_CONTEXT = {
   numberLabel:
     WORD_START +
     anyOf(regex`${NUMBER_LABEL}${AFTER_LETTER}\.? ?`, PERIOD_LABEL, '(?!at|to)[a-z]{1,2}'),
-  numberUnit: anyOf(
-    regex`(?!to ?\d|-${NAMED_HOURS.pattern})-?[a-z]`,
-    ` ${anyOf(MEASURE_UNIT, COUNT_UNIT)}${WORD_END}`,
-  ),
-  countedNoun: ` ${COUNTED_NOUN}${WORD_END}`,
+  numberUnit: anyOf(regex`(?!to ?\d|-${NAMED_HOURS.pattern})-?[a-z]`, ` ${UNIT}${WORD_END}`),
+  countedNoun: ` ${anyOf(COUNTED_NOUN, AMBIGUOUS_UNIT)}${WORD_END}`,
   streetName: `${STREET_NAME}${WORD_END}`,
   ratioLabel: `${WORD_START}${RATIO_LABEL}${AFTER_LETTER} ?`,
-  fractionUnit: ` ?${anyOf(MEASURE_UNIT, FRACTION_WORD)}${WORD_END}`,
+  fractionUnit: ` ?${anyOf(UNIT, AMBIGUOUS_UNIT)}${WORD_END}`,
   eveningWord: buildHint('dinner, drinks, supper, evening, night'),
   morningWord: buildHint('breakfast, wake, wakeup, morning'),
+  /** Needs the date after it to make sense: `every monday`. */
+  datePrefix: `${WORD_START}(?:every|every other|each) `,
   /** Before a bare number, makes it a time. */
   timeMarker: anyOf(`${WORD_START}(?<!look(?:ing|ed)? )at ?(?:${APPROXIMATELY} |~)?`, '@ ?'),
 };

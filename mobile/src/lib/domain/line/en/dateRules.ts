@@ -44,18 +44,27 @@ const NUMBER_END = regex`(?!\d|,\d{3}\b|(?:[~-]\d+)?${CLOCK_SUFFIX}|(?!-)${ENGLI
 const MONTH = `(${MONTHS.pattern})`;
 const YEAR = regex`(?:\.? ?,? ?((?:19|20|21)\d\d)${NUMBER_END})?`;
 const DAY = regex`(\d{1,2})(?:${ORDINAL_SUFFIX}${WORD_END}|${NUMBER_END})`;
-const DAY_BEFORE_MONTH = regex`(?:the )?(\d{1,2})${ORDINAL_SUFFIX}?`;
-// In `at 3 March 5` the day follows the month, and in `at 5 may be late` there is no month.
-const MONTH_AFTER_DAY =
-  regex`(?: of |[ -])?(?! ?may ${VERB_AFTER_MAY}\b)${MONTH}${WORD_END}` +
-  regex`(?! \d{1,2}(?:${ORDINAL_SUFFIX}(?! ${RANKED_NOUN})|${NUMBER_END}(?! ?(?:[~-]|to) ?\d)))`;
+// `buy 2 march tickets`
+const NO_COUNTED_HOMONYM = regex`(?!(?=\d+ (?:march|may) )(?<=${ENGLISH_CONTEXT.numberLabel}))`;
+const DAY_BEFORE_MONTH = regex`(?:the )?${NO_COUNTED_HOMONYM}(\d{1,2})${ORDINAL_SUFFIX}?`;
+// `at 5 may be late`
+const NO_AUXILIARY_MAY = `(?!may ${VERB_AFTER_MAY}${WORD_END})`;
+// In `at 3 March 5` the day follows the month.
+const NO_FOLLOWING_DAY = regex`(?! \d{1,2}${anyOf(
+  `${ORDINAL_SUFFIX}(?! ${anyOf(RANKED_NOUN, AMBIGUOUS_RANKED_NOUN)})`,
+  regex`${NUMBER_END}(?! ?(?:[~-]|to) ?\d|${ENGLISH_CONTEXT.countedNoun})`,
+)})`;
+const MONTH_AFTER_DAY = `(?: of |[ -])?${NO_AUXILIARY_MAY}${MONTH}${WORD_END}${NO_FOLLOWING_DAY}`;
 const ORDINAL_DAY = regex`(\d{1,2})${ORDINAL_SUFFIX}${WORD_END}`;
 const NO_RANKED_NOUN = `(?!${anyOf(
   `[ -]${anyOf(RANKED_NOUN, STREET_WORD)}`,
   regex`(?<!\b(?:on|by) the \w+)[ -]${AMBIGUOUS_RANKED_NOUN}(?! past)`,
 )}${WORD_END})`;
 
-const COUNTED_PERIOD = regex`(\d{1,3}|(?!half|a half)${COUNTS.pattern}) ?(${DAY_UNITS.pattern}|${MONTH_UNITS.pattern})`;
+const WORD_BEFORE_ORDINAL_DAY = `${WORD_START}${anyOf('on', 'by', 'due', WEEKDAYS.pattern)},? `;
+
+const WHOLE_COUNT = regex`(\d{1,3}|(?!half|a half)${COUNTS.pattern})`;
+const COUNTED_PERIOD = `${WHOLE_COUNT} ?(${DAY_UNITS.pattern}|${MONTH_UNITS.pattern})`;
 const FROM_NOW = ' from (?:now|today)';
 
 function readNamedMonthDate(
@@ -162,7 +171,7 @@ export const ENGLISH_DATE_RULES: Rule[] = [
     // the 12th, on 12th, fri 12th
     firstWords: ['the'],
     afterNumeral: ORDINAL_SUFFIXES,
-    pattern: `(?:the |(?<=${WORD_START}(?:on|by|due|${WEEKDAYS.pattern}),? ))${ORDINAL_DAY}${NO_RANKED_NOUN}`,
+    pattern: `(?:the |(?<=${WORD_BEFORE_ORDINAL_DAY}))${ORDINAL_DAY}${NO_RANKED_NOUN}`,
     read: ({ 1: day }, today) => readDayOfMonth(today, Number(day)),
   },
   {

@@ -3,7 +3,7 @@ import { anyWord } from '@/lib/domain/line/patterns';
 
 /** Words before a number that make it an index, a score or a quantity. */
 export const NUMBER_LABEL = anyWord(`p, pp, pg, pgs, page, pages, ch, chs, chap, chapter, chapters,
-  section, sections, unit, units, lessons, module, modules, part, parts, step, steps, verse, verses,
+  section, sections, unit, units, module, modules, part, parts, step, steps, verse, verses,
   q, question, questions, problem, problems, ex, exercises, slide, slides, line, lines, items,
   ep, eps, episode, episodes, season, seasons, vol, volume, volumes, level, levels, grade, grades,
   age, ages, aged, size, sizes, room, rooms, rm, apt, suite, floor, floors,
@@ -11,25 +11,23 @@ export const NUMBER_LABEL = anyWord(`p, pp, pg, pgs, page, pages, ch, chs, chap,
   v, ver, version, ios, score, scored, won, lost, drew, beat, win, buy, get, order, bring, add, need,
   take, grab, invite, pick, make, chop, boil, print, send, find, solve, do, use, choose, bus`);
 
-/** Units of measure, which follow a whole number or a fraction. */
-export const MEASURE_UNIT = anyWord(`cup, cups, tsp, tbsp, teaspoon, tablespoon, oz, lb, lbs, pound,
-  pounds, g, kg, mg, ml, l, liter, liters, litre, litres, gallon, gallons, gal, pint, inch, inches, ft,
-  feet, mm, cm, km, mile, miles, dozen, stars, percent`);
+/** Units that make any number before them a quantity. */
+export const UNIT = anyWord(`cups, tsp, tbsp, oz, lb, lbs, pounds, kg, mg, liters, litres, gallons,
+  inches, ft, feet, mm, cm, km, miles, dozen, stars, percent, secs, seconds, mins, minutes, hrs, hours,
+  days, business days, nights, weeks, months, years, yrs, dollars, bucks, euros, cents, degrees`);
 
-/** Words after a fraction such as `1/2`, besides `MEASURE_UNIT`. */
-export const FRACTION_WORD = anyWord('of, price, dose, tablet, tank, size, done, full');
-
-/** Units that follow only a whole number. */
-export const COUNT_UNIT = anyWord(`sec, secs, seconds, min, mins, minute, minutes, hr, hrs, hour,
-  hours, days, business days, nights, weeks, months, years, yrs, year olds, times, dollars, bucks,
-  euros, cents, each, per, degrees`);
+/** Units that are also ordinary words, so they count only after a fraction or a range. */
+export const AMBIGUOUS_UNIT =
+  anyWord(`cup, teaspoon, tablespoon, pound, g, ml, l, liter, litre, gallon,
+  gal, pint, inch, mile, sec, min, minute, hr, hour, of, price, dose, tablet, tank`);
 
 /** Nouns that make a range a count, as in `2-3 people`, but may follow a date or `at 3`. */
 export const COUNTED_NOUN =
   anyWord(`people, ppl, persons, guests, adults, players, students, friends,
   pages, chapters, problems, questions, words, slides, sets, reps, laps, items, things, pieces, pcs,
   copies, boxes, bags, bottles, cans, packs, slices, servings, pills, tablets, tickets, eggs, apples,
-  bananas, books, ideas, options, quotes, places, points, glasses, articles, episodes, paragraphs`);
+  bananas, books, ideas, options, quotes, places, points, glasses, articles, episodes, paragraphs,
+  times, each, per, year olds`);
 
 /** Words after a spelled-out number in a name or an idiom, such as `at Five Guys`. */
 export const NUMBER_IDIOM_WORD = anyWord('point, time, of, guys, flags, seasons, eleven');
@@ -50,7 +48,7 @@ export const AMBIGUOUS_RANKED_NOUN =
 /** Words before `3:16` or `3/5` that make it a verse, a ratio, a score or a version. */
 export const RATIO_LABEL = anyWord(`psalm, psalms, genesis, exodus, proverbs, isaiah, romans,
   corinthians, read john, read mark, read luke, read matthew, verse, ratio, scale, pace, score, scored,
-  rated, rating, page, part, step, v, version`);
+  rated, rating, page, v, version`);
 
 /** Words before `sun`, `sat` or `wed` as a noun or a verb. */
 export const WORD_BEFORE_HOMONYM = anyWord(`the, a, some, my, his, her, i, we, he, she, they, newly,

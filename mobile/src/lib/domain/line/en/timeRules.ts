@@ -26,7 +26,9 @@ const MINUTE_UNIT = anyOf(
   regex`(?<=(?:in|for|h|hrs?) ?\d{1,2})m`,
 );
 const MINUTES_AFTER_HOURS = regex`(?: and)? ?${COUNT}(?:${MINUTE_UNIT}|(?<=h\d\d))`;
-const LENGTH = regex`(?<!\d[~-])(?:${HOURS}(?:${MINUTES_AFTER_HOURS})?|${COUNT}${MINUTE_UNIT})(?!\d)${WORD_END}`;
+const HOURS_OR_MINUTES = anyOf(`${HOURS}(?:${MINUTES_AFTER_HOURS})?`, `${COUNT}${MINUTE_UNIT}`);
+/** Neither the end of a range, as in `2-3 hours`, nor a clock time, as in `at 3 HR meeting`. */
+const LENGTH = regex`(?<!\d[~-]|\bat )${HOURS_OR_MINUTES}(?!\d)${WORD_END}`;
 const NO_DURATION_WORD = anyWord(
   'before, after, early, earlier, late, later, ago, away, each, left',
 );

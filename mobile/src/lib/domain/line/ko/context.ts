@@ -18,7 +18,7 @@ import { DAY_PARTS, NATIVE_NUMBERS } from './words';
 /** Particles that are read even when the title follows without a space. */
 const CLEAR_PARTICLE = anyWord('에, 에는, 부터, 까지, 쯤, 즈음, 정각, 사이');
 /** Particles that start many other words, so they count only at the end of a word. */
-const FINAL_PARTICLE = anyWord('경, 동안, 부턴, 까진, 무렵');
+const FINAL_PARTICLE = anyWord('경, 동안, 에서, 부턴, 까진, 무렵');
 /** Particles that are also words, so they count only when joined and at the end of a word. */
 const JOINED_PARTICLE = anyWord('은, 는, 도, 엔, 날, 께, 로, 으로, 의');
 const CASE_PARTICLE = anyWord(
@@ -38,9 +38,11 @@ export function buildSuffix(suffix: string): string {
   return anyOf(` ${suffix}${WORD_END}`, `(?=${suffix})${NO_LOOK_ALIKE}${suffix}`);
 }
 
+export const LATER = buildSuffix(anyWord('후, 뒤, 있다가'));
+
 const PARTICLE = anyOf(
-  buildSuffix(CLEAR_PARTICLE),
   ` ?${FINAL_PARTICLE}${WORD_END}`,
+  buildSuffix(CLEAR_PARTICLE),
   `${JOINED_PARTICLE}${WORD_END}`,
 );
 
@@ -72,10 +74,10 @@ export const KOREAN_CONTEXT = {
   ),
   ratioLabel: `${RATIO_LABEL} ?`,
   fractionUnit: ` ?${FRACTION_UNIT}${WORD_END}`,
-  eveningWord: buildHint('저녁, 회식, 팀회식, 술, 야식'),
+  eveningWord: anyOf(buildHint('저녁, 회식, 팀회식, 술, 야식'), `${buildHint('밤')}${WORD_END}`),
   morningWord: buildHint('아침, 기상, 조식, 새벽'),
-  /** After a date, makes it recurring. */
-  recurrence: ' ?마다',
+  /** Needs the date before it to make sense: `월요일마다`, `어제자`. */
+  dateSuffix: anyOf(' ?마다', `자${WORD_END}`),
   /** Ends a word, so that a date word may follow without a space. */
   closingParticle: anyWord('부터, 에서, 에, 는, 랑, 한테'),
   /** The start of a time, which shows that the word joined to it is a date word or a day part. */

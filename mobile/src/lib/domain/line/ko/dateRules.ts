@@ -18,7 +18,7 @@ import {
   regex,
 } from '@/lib/domain/line/patterns';
 import { DAY_PART, type DateValue, type Rule } from '@/lib/domain/line/tokens';
-import { buildSuffix, WORD_END } from './context';
+import { LATER, WORD_END } from './context';
 import {
   DAY_COUNT_WORD,
   JOINED_DAY_COUNT_SUFFIX,
@@ -37,8 +37,6 @@ import {
   WEEKDAYS,
   YEAR_OFFSETS,
 } from './words';
-
-export const LATER = buildSuffix(anyWord('후, 뒤, 있다가'));
 
 const COUNT = regex`(?<!\d[~-])(\d{1,3}|${NATIVE_NUMBERS.pattern}) ?`;
 const DAY = regex`(\d{1,2})(?:일| 일${WORD_END}|(?=[~-]\d{1,2}일))`;
@@ -66,8 +64,8 @@ const DAY_COUNT_SUFFIX = anyOf(
   regex`(?<=\b1일) ?1(?!시)[가-힣]`,
 );
 
-function readWeekdayLabel(match: RegExpExecArray, today: DayKey): DateValue {
-  return { ...readWeekday(today, readNumber(match[1], WEEKDAYS)), form: 'weekdayLabel' };
+function readWeekdayLabel({ 1: weekday }: RegExpExecArray, today: DayKey): DateValue {
+  return { ...readWeekday(today, readNumber(weekday, WEEKDAYS)), form: 'weekdayLabel' };
 }
 
 export const KOREAN_DATE_RULES: Rule[] = [

@@ -39,13 +39,14 @@ export const COUNTER_LOOK_ALIKE = anyWord(`회의, 회식, 회사, 세미나, �
   주간, 배드민턴, 봉사, 알바, 프로젝트`);
 
 /** Words before a number that make it an index or a score. */
-export const NUMBER_LABEL = anyWord(`페이지, 문제, 예제, 챕터, 단원, 버전, 레벨, 시즌, 스테이지,
+export const NUMBER_LABEL =
+  anyWord(`페이지, 문제, 예제, 단어, 챕터, 단원, 버전, 레벨, 시즌, 스테이지,
   사이즈, 번호, 좌석, 게이트, 승강장, 버스, 스코어, 점수`);
 
 /** The end of a street or district name, before a lot number such as `12-3`. */
 export const ADDRESS_LABEL = anyOf(
   regex`[가-힣]{2}(?<![운활이노])동`,
-  regex`[가-힣]{2}(?<!으)로`,
+  regex`[가-힣]{2}(?<!으|대학|을지|충무)로`,
   regex`\d(?:번?길|가)`,
 );
 
@@ -76,6 +77,6 @@ export const VERB_OBJECT =
   서류, 과제, 숙제, 자료, 보고서, 원서, 사진`);
 
 /** Words that start with a morning or evening word and say nothing about the hour. */
-export const HINT_LOOK_ALIKE = anyWord(
-  '술래, 술술, 술빵, 기상청, 기상 예보, 기상 특보, 기상학, 아침고요',
-);
+export const HINT_LOOK_ALIKE =
+  anyWord(`술래, 술술, 술빵, 술값, 기상청, 기상 예보, 기상 특보, 기상학,
+  아침고요, 밤 줍기, 밤 따기, 밤 까기, 밤 삶기, 밤 사기`);

@@ -3,8 +3,7 @@ import { MINUTES_PER_HOUR } from '@/lib/domain/days';
 import { readClock, readNamedClock } from '@/lib/domain/line/clockValues';
 import { anyOf, anyWord, combineWords, readNumber, regex } from '@/lib/domain/line/patterns';
 import type { Rule } from '@/lib/domain/line/tokens';
-import { buildSuffix, WORD_END } from './context';
-import { LATER } from './dateRules';
+import { buildSuffix, LATER, WORD_END } from './context';
 import { DAY_PARTS, MINUTE_NUMBERS, NAMED_HOURS, NATIVE_NUMBERS } from './words';
 
 const HALF_HOUR_MINUTES = MINUTES_PER_HOUR / 2;
