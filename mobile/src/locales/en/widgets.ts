@@ -1,2 +1,7 @@
-/** The widgets screens. */
-export const widgets = {};
+/** The home-screen widgets. */
+export const widgets = {
+  empty: 'Nothing planned today.',
+  doneEntry: '{{text}} (done)',
+  moreEntries: '{{count}} more',
+  notice: 'Open Galpi to see today’s page.',
+};

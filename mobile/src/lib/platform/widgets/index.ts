@@ -1,6 +1,2 @@
-/** The real adapters for widgets. */
-import type { WidgetHost } from '@/lib/ports/widgets';
-
-export function createWidgetHost(): WidgetHost {
-  return {};
-}
+/** The widget host of iOS. Android bundles `index.android.ts`, so neither ships the other's library. */
+export { createIosWidgetHost as createWidgetHost } from './iosHost';
