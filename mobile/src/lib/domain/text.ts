@@ -7,7 +7,7 @@ export function countCharacters(text: string): number {
 
 /**
  * The form stored in `search_text` columns, because SQLite folds case for ASCII only.
- * Every offset equals the offset in the composed (NFC) text.
+ * For composed (NFC) text with single spaces, every offset is preserved.
  */
 export function toSearchText(text: string): string {
   return (
@@ -19,6 +19,6 @@ export function toSearchText(text: string): string {
       .replace(/ς/g, 'σ')
       .replace(/[‘’]/g, "'")
       .replace(/[“”]/g, '"')
-      .replace(/\s/g, ' ')
+      .replace(/\s+/g, ' ')
   );
 }
