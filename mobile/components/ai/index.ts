@@ -1,2 +1,3 @@
 /** The AI key in Settings. */
 export { AiKeyRow } from './AiKeyRow';
+export { AiKeyScreen } from './AiKeyScreen';

@@ -1,5 +1,4 @@
 /** Closing the day. */
-import type { ComponentType } from 'react';
-
-export const CloseDayPrompt: ComponentType<{ today: string }> = () => null;
-export const DaySummarySection: ComponentType<{ date: string }> = () => null;
+export { CloseDayPrompt } from './CloseDayPrompt';
+export { DaySummaryScreen } from './DaySummaryScreen';
+export { DaySummarySection } from './DaySummarySection';

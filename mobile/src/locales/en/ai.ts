@@ -16,7 +16,6 @@ export const ai = {
   test: 'Test key',
   testPassed: 'The key works.',
   testFailed: 'The saved key couldn’t be read. Replace it and try again.',
-  saved: 'Key saved.',
   replace: 'Replace key',
   remove: {
     action: 'Remove key',

@@ -1,2 +1,51 @@
-/** The retrospective screens. */
-export const retrospective = {};
+/** The monthly retrospective. */
+export const retrospective = {
+  title: 'Retrospective',
+  // A title is always the last value, because i18next would fill a placeholder written inside it.
+  template: {
+    quiet: 'A quiet month with no records.',
+    noneDone_one: '{{month}} held {{count}} entry.',
+    noneDone_other: '{{month}} held {{count}} entries.',
+    someDone: '{{month}} held {{count}} entries, and {{doneCount}} got done.',
+    allDone_one: '{{month}} held {{count}} entry, and it got done.',
+    allDone_other: '{{month}} held {{count}} entries, and every one got done.',
+    busiestWeekday: '{{weekday}}s were the fullest.',
+    routine: 'Came back {{timesDone}} times to “{{title}}”.',
+    occasions: 'Made time for {{titles}}.',
+    quotedTitle: '“{{title}}”',
+    titleSeparator: ' and ',
+  },
+  inProgress: '{{year}} · so far',
+  counts: {
+    entries_one: 'entry',
+    entries_other: 'entries',
+    done_one: 'done',
+    done_other: 'done',
+    photos_one: 'photo',
+    photos_other: 'photos',
+  },
+  prose: 'The month in words',
+  text: 'Retrospective text',
+  busiestWeekday: 'Busiest weekday',
+  evenWeek: 'Every day alike',
+  weekdayCount_one: '{{weekday}}: {{count}} entry',
+  weekdayCount_other: '{{weekday}}: {{count}} entries',
+  highlights: 'Completed highlights',
+  routines: 'Again and again',
+  days: {
+    title: 'Day by day',
+    done: 'Things done',
+    photos: 'Photos kept',
+    description: 'Days with something done: {{doneDayCount}}. Days with photos: {{photoDayCount}}.',
+  },
+  timesDone: '{{timesDone}} times',
+  photos: 'From the month’s photos',
+  saved: 'Retrospective saved.',
+  delete: 'Delete retrospective',
+  noRecords:
+    'Entries and photos from this month will gather here. You can also write a few words of your own.',
+  future: {
+    title: 'This month hasn’t come yet',
+    body: 'A retrospective looks back. Come back once the month has begun.',
+  },
+};

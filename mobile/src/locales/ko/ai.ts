@@ -19,7 +19,6 @@ export const ai: Translation<typeof english> = {
   test: '키 확인',
   testPassed: '잘 작동하는 키예요.',
   testFailed: '저장된 키를 읽지 못했어요. 키를 바꾼 뒤 다시 시도해 주세요.',
-  saved: '키를 저장했어요.',
   replace: '키 바꾸기',
   remove: {
     action: '키 지우기',

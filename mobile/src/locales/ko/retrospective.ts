@@ -1,5 +1,46 @@
-/** The retrospective screens. */
+/** The monthly retrospective. */
 import type { retrospective as english } from '@/locales/en/retrospective';
 import type { Translation } from '@/locales/translation';
 
-export const retrospective: Translation<typeof english> = {};
+export const retrospective: Translation<typeof english> = {
+  title: '월간 회고',
+  template: {
+    quiet: '기록 없이 조용히 지나간 달이에요.',
+    noneDone_other: '{{month}}에는 {{count}}가지 일을 적었어요.',
+    someDone: '{{month}}에는 {{count}}가지 일을 적고 {{doneCount}}가지를 마쳤어요.',
+    allDone_other: '{{month}}에는 {{count}}가지 일을 적고 다 마쳤어요.',
+    busiestWeekday: '{{weekday}}에 일이 가장 많았어요.',
+    routine: '{{timesDone}}번이나 ‘{{title}}’에 시간을 냈어요.',
+    occasions: '{{titles}}도 이달의 일이었어요.',
+    quotedTitle: '‘{{title}}’',
+    titleSeparator: ', ',
+  },
+  inProgress: '{{year}} · 지금까지',
+  counts: {
+    entries_other: '적은 일',
+    done_other: '마친 일',
+    photos_other: '사진',
+  },
+  prose: '이달의 이야기',
+  text: '회고 내용',
+  busiestWeekday: '가장 바쁜 요일',
+  evenWeek: '모든 요일이 같아요',
+  weekdayCount_other: '{{weekday}}: {{count}}개',
+  highlights: '이달에 마친 일',
+  routines: '꾸준히 한 일',
+  days: {
+    title: '하루하루',
+    done: '마친 일',
+    photos: '사진을 남긴 날',
+    description: '일을 마친 날 {{doneDayCount}}일, 사진을 남긴 날 {{photoDayCount}}일',
+  },
+  timesDone: '{{timesDone}}번',
+  photos: '이달의 사진',
+  saved: '회고를 저장했어요.',
+  delete: '회고 삭제',
+  noRecords: '이달의 일정과 사진이 여기에 모여요. 직접 몇 줄 적어 둘 수도 있어요.',
+  future: {
+    title: '아직 오지 않은 달이에요',
+    body: '회고는 지나온 날을 돌아보는 글이에요. 그달이 시작되면 볼 수 있어요.',
+  },
+};

@@ -1,0 +1,2 @@
+/** The AI key. */
+export { AiKeyScreen as default } from '@/components/ai';

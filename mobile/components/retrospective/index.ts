@@ -1,0 +1,2 @@
+/** The monthly retrospective. */
+export { RetrospectiveScreen } from './RetrospectiveScreen';

@@ -1,0 +1,42 @@
+/** What Today offers for closing today and yesterday, and today's summary once it is saved. */
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Spacing } from '@/constants/Layout';
+import { useSummaryPage } from '@/hooks/summary/useTextPages';
+import { useClockValue } from '@/hooks/useClock';
+import { useSettings } from '@/hooks/useSettings';
+import { addDays, type DayKey } from '@/lib/domain/days';
+import { getDayDueForClosing } from '@/lib/domain/summary/closingTime';
+import { hasSources } from '@/lib/domain/summary/diaryText';
+import { CloseDayCard } from './CloseDayCard';
+import { CloseDayLink } from './CloseDayLink';
+import { SavedSummaryCard } from './SavedSummaryCard';
+
+export function CloseDayPrompt({ today }: { today: DayKey }) {
+  const { t } = useTranslation();
+  const { summaryHour } = useSettings();
+  const dueDay = useClockValue((now) => getDayDueForClosing(now, summaryHour));
+  const todayPage = useSummaryPage(today).data;
+  const yesterdayPage = useSummaryPage(addDays(today, -1)).data;
+  if (!todayPage || !yesterdayPage) return null;
+
+  const duePage = dueDay === 'today' ? todayPage : yesterdayPage;
+  return (
+    <>
+      {dueDay && !duePage.saved && <CloseDayCard day={dueDay} page={duePage} />}
+      {todayPage.saved && <SavedSummaryCard summary={todayPage.saved} />}
+      <View style={styles.links}>
+        {dueDay !== 'today' && !todayPage.saved && (
+          <CloseDayLink date={today} label={t('summary.close.today.title')} />
+        )}
+        {dueDay !== 'yesterday' && !yesterdayPage.saved && hasSources(yesterdayPage.records) && (
+          <CloseDayLink date={yesterdayPage.period} label={t('summary.close.yesterday.title')} />
+        )}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  links: { flexDirection: 'row', flexWrap: 'wrap', columnGap: Spacing.side },
+});
