@@ -1,0 +1,2 @@
+/** Settings. */
+export { SettingsScreen as default } from '@/components/settings';

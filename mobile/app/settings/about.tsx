@@ -1,0 +1,2 @@
+/** About Galpi. */
+export { AboutScreen as default } from '@/components/settings';

@@ -1,0 +1,2 @@
+/** Export and restore. */
+export { BackupScreen as default } from '@/components/backup';

@@ -1,0 +1,2 @@
+/** The bundled libraries and their licences. */
+export { LibrariesScreen as default } from '@/components/settings';

@@ -1,0 +1,78 @@
+/** The Settings tab. */
+import { router } from 'expo-router';
+import Info from 'lucide-react-native/icons/info';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AiKeyRow } from '@/components/ai';
+import { BackupRow, DeleteAllRow } from '@/components/backup';
+import { ChoiceRow } from '@/components/form';
+import { HolidayCountryRow } from '@/components/holidays';
+import { PageTitle, PillButton, Rule, Screen, SectionLabel } from '@/components/ui';
+import { Spacing } from '@/constants/Layout';
+import { useSettings, useUpdateSettings } from '@/hooks/useSettings';
+import { formatClockTime, MINUTES_PER_DAY, MINUTES_PER_HOUR } from '@/lib/domain/days';
+import { PAPER_TONES, TYPEFACES } from '@/schemas/settings';
+import { SampleChoice } from './SampleChoice';
+import { ToneSample } from './ToneSample';
+import { TypefaceSample } from './TypefaceSample';
+
+/** Latest first, which puts the evening at the top of the sheet. */
+const HOUR_OPTIONS = Array.from({ length: MINUTES_PER_DAY / MINUTES_PER_HOUR }, (_, hour) => ({
+  value: hour,
+  label: formatClockTime(hour * MINUTES_PER_HOUR),
+})).reverse();
+
+export function SettingsScreen() {
+  const { t } = useTranslation();
+  const settings = useSettings();
+  const { mutate: updateSettings } = useUpdateSettings();
+
+  return (
+    <Screen isTab>
+      <PageTitle
+        overline={t('common.appName')}
+        title={t('common.tabs.settings')}
+        action={
+          <PillButton
+            icon={Info}
+            label={t('settings.about.title')}
+            onPress={() => router.navigate('/settings/about')}
+          />
+        }
+      />
+      <SampleChoice
+        label={t('settings.paperTone')}
+        options={PAPER_TONES.map((value) => ({ value, label: t(`settings.tones.${value}`) }))}
+        value={settings.paperTone}
+        onChange={(paperTone) => updateSettings({ paperTone })}
+        renderSample={(paperTone) => <ToneSample paperTone={paperTone} />}
+      />
+      <SampleChoice
+        label={t('settings.typeface')}
+        options={TYPEFACES.map((value) => ({ value, label: t(`settings.typefaces.${value}`) }))}
+        value={settings.typeface}
+        onChange={(typeface) => updateSettings({ typeface })}
+        renderSample={(typeface) => <TypefaceSample typeface={typeface} />}
+      />
+      <View style={styles.rows}>
+        <Rule />
+        <ChoiceRow
+          label={t('settings.summaryTime')}
+          options={HOUR_OPTIONS}
+          value={settings.summaryHour}
+          onChange={(summaryHour) => updateSettings({ summaryHour })}
+        />
+        <HolidayCountryRow />
+        <AiKeyRow />
+      </View>
+      <SectionLabel>{t('settings.yourData')}</SectionLabel>
+      <Rule />
+      <BackupRow />
+      <DeleteAllRow />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  rows: { marginTop: Spacing.lg },
+});
