@@ -12,7 +12,7 @@ export interface RelayRequest {
 }
 
 /** Decides what becomes of `request`; `send` passes it on to the relay. */
-export type RelayInterceptor = <Result>(
+type RelayInterceptor = <Result>(
   request: RelayRequest,
   send: () => Promise<Result>,
 ) => Promise<Result>;

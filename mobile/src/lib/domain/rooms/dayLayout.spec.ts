@@ -30,6 +30,21 @@ test('overlapping blocks form one bar, and touching ones stay apart', () => {
   ]);
 });
 
+test('two thousand blocks on one day are drawn as their busy stretches', () => {
+  const noon = toSeoulInstant('01-12 12:00');
+  const tinyBlocks = Array.from({ length: 2000 }, (_, index) => {
+    const start = noon + index * 3600;
+    return { start, end: start + 1000 };
+  });
+  const { blocks } = layOutTuesday({
+    blocks: [...tinyBlocks, buildBlock('01-12 18:00', '01-12 19:00')],
+  });
+  expect(blocks).toMatchObject([
+    { startMin: 720, endMin: 839 },
+    { startMin: 1080, endMin: 1140 },
+  ]);
+});
+
 test.each([
   ['01-11 12:00', WINDOW],
   ['01-12 15:00', { startMin: 900, endMin: 1320 }],

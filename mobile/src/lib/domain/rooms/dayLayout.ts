@@ -1,9 +1,10 @@
 /** Positions the members' blocks on one day of the overlay, in the viewer's wall-clock minutes. */
 import { MINUTE_MS, MINUTES_PER_DAY, type DayKey } from '@/lib/domain/days';
-import { SLOT_STEP_MIN } from './freeSlots';
+import { SLOT_STEP_MIN, SLOT_STEP_MS } from './freeSlots';
 import {
   getDayInterval,
   hasOverlap,
+  subtractIntervals,
   toMinuteRange,
   toMinuteWithinDay,
   type Interval,
@@ -11,6 +12,8 @@ import {
 } from './intervals';
 import type { MemberView } from './memberViews';
 import type { Block } from './room';
+
+const MAX_BLOCKS_PER_DAY = 60;
 
 export interface MemberAvailability {
   member: MemberView;
@@ -59,6 +62,14 @@ export function clipToWindow(range: MinuteRange, window: MinuteRange): MinuteRan
 
 function compareStarts(left: MinuteRange, right: MinuteRange): number {
   return left.startMin - right.startMin;
+}
+
+/** Bounds what one member can make the screen draw: past the limit, close blocks are merged. */
+function listBlocksToDraw(blocks: readonly Block[], day: Interval): Block[] {
+  const dayBlocks = blocks.filter((block) => hasOverlap(block, day));
+  if (dayBlocks.length <= MAX_BLOCKS_PER_DAY) return dayBlocks;
+  const canHoldSlot = ({ start, end }: Interval) => end - start >= SLOT_STEP_MS;
+  return subtractIntervals(day, subtractIntervals(day, dayBlocks).filter(canHoldSlot));
 }
 
 function toDayBlock(block: Block, member: MemberView, day: Interval): DayBlock {
@@ -124,9 +135,7 @@ export function layOutDay(
   const day = getDayInterval(date);
   const blocks = members
     .flatMap(({ member, blocks: memberBlocks }) =>
-      memberBlocks
-        .filter((block) => hasOverlap(block, day))
-        .map((block) => toDayBlock(block, member, day)),
+      listBlocksToDraw(memberBlocks, day).map((block) => toDayBlock(block, member, day)),
     )
     .sort(compareStarts);
   const lanes = members.map(({ member, until }) => {

@@ -19,7 +19,7 @@ import {
 } from './intervals';
 
 export const SLOT_STEP_MIN = 30;
-const SLOT_STEP_MS = SLOT_STEP_MIN * MINUTE_MS;
+export const SLOT_STEP_MS = SLOT_STEP_MIN * MINUTE_MS;
 
 export interface Availability {
   /** The member's time is unknown from this instant on. */

@@ -12,6 +12,7 @@ import {
   type EnvelopeContext,
   type EnvelopeHeader,
 } from './envelope';
+import { compareIntervals } from './intervals';
 import type { Invite } from './keys';
 import { SHARE_HORIZON_MS, type Block, type RoomKind, type Schedule } from './room';
 
@@ -78,7 +79,7 @@ export function toSchedule(payload: RoomPayload): Schedule {
     publishedAt,
     // No payload lists blocks past the horizon, so a later `until` would call unknown time free.
     until: Math.min(Date.parse(payload.until), publishedAt + SHARE_HORIZON_MS),
-    blocks: payload.blocks.map(toBlock),
+    blocks: payload.blocks.map(toBlock).sort(compareIntervals),
     retired: payload.retired ?? false,
   };
 }

@@ -12,7 +12,7 @@ import {
 } from '@/lib/domain/days';
 import type { Entry } from '@/lib/domain/entries';
 import { clipToWindow, layOutDay, type DayLayout, type MemberAvailability } from './dayLayout';
-import { findFreeSlots, SLOT_STEP_MIN, type FreeSlot, type SlotQuery } from './freeSlots';
+import { findFreeSlots, type FreeSlot, type SlotQuery } from './freeSlots';
 import { getDayInterval, hasOverlap, toMinuteWithinDay, type MinuteRange } from './intervals';
 import type { Member } from './members';
 import { listMemberViews, type MemberView } from './memberViews';
@@ -21,7 +21,7 @@ import { getSharePeriod, type ShareSources } from './share';
 import { getSourceDays, listBusyHoursRows, listEntryRows, toBusyInterval } from './shareRows';
 
 const MIN_MEMBERS_FOR_ALL_BUT_ONE = 3;
-const MAX_CLOCK_SKEW_MS = SLOT_STEP_MIN * MINUTE_MS;
+const MAX_CLOCK_SKEW_MS = 30 * MINUTE_MS;
 
 export interface SlotView extends FreeSlot {
   /** The viewer's excluded and all-day entries that collide with the slot. */

@@ -69,10 +69,15 @@ describe('with Share Preview open', () => {
     await expect(jun.services.rooms.confirmSharing(roomId)).rejects.toThrow('No room');
   });
 
-  test('Confirm pressed twice joins once', async () => {
+  test('Confirm pressed twice joins once, also when the first upload overtakes the second press', async () => {
     const { rooms } = jun.services;
-    await Promise.all([rooms.confirmSharing(roomId), rooms.confirmSharing(roomId)]);
-    await rooms.waitUntilIdle();
+    const { setItem } = jun.platform.secretStore;
+    jun.platform.secretStore.setItem = (key, value) =>
+      new Promise((resolve) => setTimeout(resolve, 100)).then(() => setItem(key, value));
+
+    const confirmations = [rooms.confirmSharing(roomId), rooms.confirmSharing(roomId)];
+    await Promise.all([...confirmations, jest.advanceTimersByTimeAsync(1000)]);
+
     expect(await fetchMemberNames(mina, roomId)).toEqual(['Mina', 'Jun']);
   });
 

@@ -128,6 +128,20 @@ describe('in a room of two', () => {
     expect(await jun.services.rooms.getRoom(roomId)).toMatchObject({ state: 'active' });
   });
 
+  test('a fetch from before leaving does not write into a later membership', async () => {
+    const suspension = suspendNextRequest(mina, () => true);
+    const staleRefresh = mina.services.rooms.refreshRoom(roomId);
+    const sendStaleFetch = await suspension;
+    await mina.services.rooms.leaveAllRooms();
+    await joinRoom(mina, code, 'Mina again');
+
+    await sendStaleFetch();
+    await staleRefresh;
+
+    const { members } = await mina.services.rooms.getRoom(roomId);
+    expect(members.map((member) => member.name)).toEqual(['Mina again', 'Jun']);
+  });
+
   test('leaving all rooms names those that were not reached, and can be retried', async () => {
     await createSharedRoom(jun, { name: 'Family' });
     jun.platform.rooms.interceptor = (request, send) =>
@@ -193,6 +207,18 @@ describe('in a room of two', () => {
       expect(listUploads(jun, code)).toEqual([{ ...WITHDRAWAL, label: 'Jun' }]);
       const room = await jun.services.rooms.getRoom(roomId);
       expect(room).toMatchObject({ state: 'retired', retiredBy: 'Mina', canInvite: false });
+    });
+
+    test('cannot be undone on another phone by confirming an open Share Preview', async () => {
+      await startOver();
+      await jun.services.rooms.refreshRoom(roomId);
+      await jun.services.rooms.waitUntilIdle();
+      clearRequests(jun);
+
+      await jun.services.rooms.confirmSharing(roomId);
+      await jun.services.rooms.waitUntilIdle();
+
+      expect(listRequestMethods(jun)).toEqual([]);
     });
 
     test('tells a newcomer with the old code who retired it', async () => {

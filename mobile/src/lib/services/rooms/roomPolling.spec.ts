@@ -60,6 +60,14 @@ test('stops when the room is closed', async () => {
   expect(listRequestMethods(mina)).toEqual(['GET']);
 });
 
+test('a failure stays reported after the room is closed, until a fetch succeeds', async () => {
+  mina.platform.rooms.network.setConnected(false);
+  await jest.advanceTimersByTimeAsync(5000);
+  stopWatching();
+  await jest.advanceTimersByTimeAsync(MINUTE_MS);
+  expect(await mina.services.rooms.getRoom(roomId)).toMatchObject({ failure: 'offline' });
+});
+
 test('pauses in the background and fetches on return', async () => {
   mina.platform.lifecycle.enterBackground();
   await jest.advanceTimersByTimeAsync(MINUTE_MS);

@@ -121,6 +121,17 @@ test('on 409 it fetches and goes above the stored number', async () => {
   expect(blobTable.get(room.roomId).at(-1).sequence).toBe(storedSequence + 1);
 });
 
+test('an unauthenticated sequence number on the member’s own blob is not adopted', async () => {
+  const [ownRow, otherRow] = blobTable.get(room.roomId);
+  const envelope = Buffer.from(ownRow.ciphertext, 'base64');
+  envelope.writeBigUInt64BE(2n ** 53n - 2n, 1);
+  blobTable.set(room.roomId, [otherRow, { ...ownRow, ciphertext: envelope.toString('base64') }]);
+
+  await refreshRoom();
+
+  expect(readSequence(mina.platform.rooms.requests.at(-1).ciphertext)).toBe(ownRow.sequence + 1);
+});
+
 test('a relay that always answers 409 causes no request loop', async () => {
   failRequests(mina, 'PUT', new RelayStatusError(409));
   await deleteLunch();
