@@ -1,8 +1,6 @@
 /** A timeout for a promise that cannot be cancelled. */
 
-export class TimeoutError extends Error {
-  override readonly name = 'TimeoutError';
-}
+export class TimeoutError extends Error {}
 
 export async function awaitWithTimeout<Result>(
   promise: Promise<Result>,
@@ -10,7 +8,7 @@ export async function awaitWithTimeout<Result>(
 ): Promise<Result> {
   let timer: NodeJS.Timeout | undefined;
   const timeout = new Promise<never>((_resolve, reject) => {
-    timer = setTimeout(() => reject(new TimeoutError()), timeoutMs);
+    timer = setTimeout(() => reject(new TimeoutError('Operation timed out')), timeoutMs);
   });
   try {
     return await Promise.race([promise, timeout]);

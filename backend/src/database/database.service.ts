@@ -27,11 +27,19 @@ const UNDEFINED_TABLE_SQLSTATE = '42P01';
 
 const getConnection = memoizeByObject((client: PoolClient): Connection => drizzle(client));
 
+function describeFailure(error: unknown): string {
+  const code = getErrorCode(error);
+  if (code === UNDEFINED_TABLE_SQLSTATE) return 'not migrated: run `npm run migrate -w backend`';
+  // pg's own connection errors have no code. Their messages are fixed text, so safe to log.
+  const isConnectionError = error instanceof Error && !(error instanceof DrizzleQueryError);
+  return isConnectionError && !('code' in error) ? error.message : code;
+}
+
 @Injectable()
 export class DatabaseService implements OnApplicationShutdown {
   private readonly logger = new Logger(DatabaseService.name);
   private readonly pool: Pool;
-  private readonly loggedAtByErrorCode = new Map<string, number>();
+  private readonly loggedAtByReason = new Map<string, number>();
 
   constructor(@Inject(ConfigService) settings: SettingsService) {
     this.pool = new Pool({
@@ -80,14 +88,13 @@ export class DatabaseService implements OnApplicationShutdown {
     throw new ServiceUnavailableException('The database is unavailable');
   }
 
-  /** An outage fails every request, so each error code is logged once in an interval. */
+  /** An outage fails every request, so each reason is logged once in an interval. */
   private logFailure(error: unknown): void {
-    const code = getErrorCode(error);
+    const reason = describeFailure(error);
     const now = performance.now();
-    const loggedAt = this.loggedAtByErrorCode.get(code) ?? -Infinity;
+    const loggedAt = this.loggedAtByReason.get(reason) ?? -Infinity;
     if (now - loggedAt < FAILURE_LOG_INTERVAL_MS) return;
-    this.loggedAtByErrorCode.set(code, now);
-    const hint = code === UNDEFINED_TABLE_SQLSTATE ? ': run `npm run migrate -w backend`' : '';
-    this.logger.warn(`Database unavailable (${code})${hint}`);
+    this.loggedAtByReason.set(reason, now);
+    this.logger.warn(`Database unavailable (${reason})`);
   }
 }

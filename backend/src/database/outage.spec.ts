@@ -147,7 +147,9 @@ it('releases a room lock that a partitioned instance holds', async () => {
   const lockHolder = await connectToDatabase(databaseUrl);
   await lockHolder.query('begin; lock table room_members');
   const leaveStatus = deleteBlob(relay, member).then(({ status }) => status);
-  await waitUntil(async () => (await countBlockedConnections(databaseUrl)) > 0);
+  // The marker is inserted after the room lock has been taken.
+  const isInsertBlocked = `wait_event_type = 'Lock' and query like 'insert%'`;
+  await waitUntil(async () => (await countRelayConnections(databaseUrl, isInsertBlocked)) > 0);
 
   proxy.dropTraffic();
   await lockHolder.end();
