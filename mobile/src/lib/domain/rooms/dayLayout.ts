@@ -36,7 +36,7 @@ export interface Lane {
 }
 
 /** Consecutive half hours in which the same counted members are busy or unknown. */
-export interface DensityBand extends MinuteRange {
+interface DensityBand extends MinuteRange {
   busyMembers: MemberView[];
   unknownMembers: MemberView[];
 }

@@ -12,7 +12,7 @@ export const SHARE_HORIZON_MS = SHARED_DAY_COUNT * DAY_MS;
 export const RELAY_RETENTION_DAYS = 35;
 
 export const SLOT_LENGTHS = [30, 60, 120] as const;
-export type SlotLength = (typeof SLOT_LENGTHS)[number];
+type SlotLength = (typeof SLOT_LENGTHS)[number];
 
 export interface SlotPreferences {
   minLengthMin: SlotLength;

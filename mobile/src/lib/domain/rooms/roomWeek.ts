@@ -28,7 +28,7 @@ export interface SlotView extends FreeSlot {
   conflicts: Entry[];
 }
 
-export interface AllButOneSlot extends SlotView {
+interface AllButOneSlot extends SlotView {
   missingMember: MemberView;
 }
 

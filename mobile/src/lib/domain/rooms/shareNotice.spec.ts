@@ -3,9 +3,9 @@ import { buildDraft } from '@/test/builders';
 import { buildRoom, NOW } from '@/test/roomBuilders';
 import { getShareNotice, listRecipients } from './shareNotice';
 
-function getNotice(draft, rooms) {
+function getNotice(draft, rooms, copyDates) {
   const recipients = listRecipients(rooms.map(buildRoom));
-  return getShareNotice(buildDraft({ startMin: 900, ...draft }), recipients, NOW);
+  return getShareNotice(buildDraft({ startMin: 900, ...draft }), recipients, NOW, copyDates);
 }
 
 test.each([
@@ -25,4 +25,8 @@ test.each([
   ['the entry has ended', { startMin: 540 }, [{}]],
 ])('gives no notice when %s', (_name, draft, rooms) => {
   expect(getNotice(draft, rooms)).toBeNull();
+});
+
+test('announces an entry that has ended when it is copied to a coming day', () => {
+  expect(getNotice({ startMin: 540 }, [{}], ['2027-01-18'])).toMatchObject({ isShared: true });
 });

@@ -1,4 +1,5 @@
 /** What the quick-entry chip and Entry Edit say about an entry before it is saved. */
+import type { DayKey } from '@/lib/domain/days';
 import type { EntryDraft } from '@/lib/domain/entries';
 import type { Room } from './room';
 import { getSharePeriod } from './share';
@@ -21,18 +22,25 @@ export function listRecipients(rooms: readonly Room[]): Recipient[] {
     .map(({ id, name, kind, sharesBusyHours }) => ({ id, name, kind, sharesBusyHours }));
 }
 
-/** Null when nothing could be sent: no room is active, or the draft is all-day or has ended. */
+/**
+ * Covers the draft and its copies on `copyDates`. Null when nothing could be sent: no room is
+ * active, the draft is all-day, or it has ended on each of its days.
+ */
 export function getShareNotice(
   draft: Pick<EntryDraft, 'date' | 'startMin' | 'endMin' | 'excludedFromShare'>,
   recipients: readonly Recipient[],
   now: number,
+  copyDates: readonly DayKey[] = [],
 ): ShareNotice | null {
-  if (recipients.length === 0 || draft.startMin === null) return null;
-  const { start, end } = toBusyInterval(draft.date, draft.startMin, draft.endMin);
-  if (end <= now) return null;
+  const { startMin, endMin } = draft;
+  if (recipients.length === 0 || startMin === null) return null;
+  const upcomingBlocks = [draft.date, ...copyDates]
+    .map((date) => toBusyInterval(date, startMin, endMin))
+    .filter(({ end }) => end > now);
+  if (upcomingBlocks.length === 0) return null;
   return {
     isShared: !draft.excludedFromShare,
     withTitle: recipients.some((room) => room.kind === 'partner'),
-    isLater: start >= getSharePeriod(now).end,
+    isLater: upcomingBlocks.every(({ start }) => start >= getSharePeriod(now).end),
   };
 }

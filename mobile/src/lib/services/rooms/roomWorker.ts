@@ -1,4 +1,4 @@
-/** Keeps one room in step with the relay. */
+/** Synchronizes one room with the relay. */
 import { findRoomByMemberId } from '@/lib/db/roomStore';
 import type { Room } from '@/lib/domain/rooms/room';
 import { canContactRelay } from '@/lib/domain/rooms/uploadPlan';
