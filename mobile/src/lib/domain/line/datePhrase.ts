@@ -106,9 +106,9 @@ export function findDatePhrase(
   const dateTokens = tokens.filter(isDateToken);
   const token = dateTokens[0];
   if (!token) return undefined;
-  return dateTokens.length === 1 &&
-    token.form !== 'weekdayLabel' &&
-    !isCovered(token.start, timeSpans)
+  const isOnlyCandidate =
+    dateTokens.length === 1 && token.form !== 'weekdayLabel' && !isCovered(token.start, timeSpans);
+  return isOnlyCandidate
     ? { token, start: token.start, end: token.end }
     : chooseDatePhrase(text, dateTokens, timeSpans);
 }

@@ -83,6 +83,7 @@ describe('the title', () => {
   it.each([
     ['meeting tomorrow, bring laptop', 'meeting, bring laptop'],
     ['회의(3시, 본관)', '회의(본관)'],
+    ['가족 저녁 (7시)', '가족 저녁'],
     ['병원/내일/3시', '병원'],
     ['- 병원 내일.', '병원'],
     ['내일 생일!', '생일!'],

@@ -71,7 +71,9 @@ function buildCandidatePattern(wordKeys: string[]): string {
 
   const firstCharacter = buildCharacterClass([...'0123456789', ...wordKeys], 0);
   const restOfNumeral = regex`(?<=\d)\d*(?= ?(.?))`;
-  const restOfLatinWord = `(?<=[a-z])(?<!(?:${LETTER}|#).)(?<=(?=${anyOf(...latinKeys)}(?!${LETTER})).)[a-z]*`;
+  // The first letter is already consumed, so the key is matched from one character back.
+  const latinKey = `(?<!${LETTER}|#)${anyOf(...latinKeys)}(?!${LETTER})`;
+  const restOfLatinWord = `(?<=(?=${latinKey})[a-z])[a-z]*`;
   const restOfOtherKey = anyOf(
     `(?<=${buildCharacterClass(singleKeys, 0)})`,
     buildCharacterClass(pairKeys, 1),

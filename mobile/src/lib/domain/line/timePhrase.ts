@@ -2,6 +2,7 @@
 import { MINUTES_PER_DAY } from '@/lib/domain/days';
 import { NOON_HOUR } from './clockValues';
 import { hasTimeMarkerBefore, isAdjacent, hasStreetNameAfter } from './context';
+import { createForwardTest } from './patterns';
 import { findRangeEnd, type RangeEnd } from './rangeEnd';
 import type { WrittenTime } from './timeRange';
 import { DAY_PART, type ClockToken, type ScannedLine, type Span, type Token } from './tokens';
@@ -18,7 +19,8 @@ const BEFORE = -1;
 const AFTER = 1;
 type Direction = typeof BEFORE | typeof AFTER;
 
-const LINE_END = /^[ .!)]*$/;
+const isLineEnd = createForwardTest('[ .!)]*$');
+const hasPunctuationAfter = createForwardTest(' ?[,.(-]');
 
 /** True when no word of the title separates the token at `index` from the one before it. */
 function followsPreviousToken({ text, tokens }: ScannedLine, index: number): boolean {
@@ -46,9 +48,11 @@ function findDayPart(
   if (token.kind === 'date' && !isPastDate) {
     found = token.dayPart === undefined ? findDayPart(line, index, direction, true) : token;
   } else if (token.kind === 'dayPart') {
+    const isJustBefore =
+      direction === BEFORE && !isPastDate && !hasPunctuationAfter(line.text, token.end);
     const isInPosition =
       token.position === 'besideTime' ||
-      (token.position === 'beforeTime' && direction === BEFORE && !isPastDate) ||
+      (token.position === 'beforeTime' && isJustBefore) ||
       (token.position === 'afterDate' && (token.start === 0 || followsDate(line, index)));
     if (isInPosition) found = token;
   }
@@ -62,7 +66,7 @@ function findDuration({ text, tokens }: ScannedLine, start: ClockToken): Duratio
       return false;
     }
     if (token.start < start.start) return text.slice(token.end, start.start) === ' from ';
-    return token.isMarked || isAdjacent(text, start, token) || LINE_END.test(text.slice(token.end));
+    return token.isMarked || isAdjacent(text, start, token) || isLineEnd(text, token.end);
   });
 }
 

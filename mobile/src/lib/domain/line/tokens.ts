@@ -60,7 +60,7 @@ interface OffsetValue {
   minutes: number;
 }
 
-export type TokenValue = DateValue | ClockValue | DayPartValue | DurationValue | OffsetValue;
+type TokenValue = DateValue | ClockValue | DayPartValue | DurationValue | OffsetValue;
 export type Token = TokenValue & Span;
 export type DateToken = DateValue & Span;
 export type ClockToken = ClockValue & Span;
