@@ -115,7 +115,7 @@ const tourRetrospective: Tour = async (phone, inspectScreen) => {
   const { page, t } = phone;
   await page.evaluate(() => window.galpi.loadSampleDiary('small'));
   await phone.openApp('/retrospective/2026-12');
-  await page.locator('img').nth(8).waitFor();
+  await page.locator('img:visible').nth(8).waitFor();
   await inspectScreen('cover');
 
   await scrollToHeading(phone, t('retrospective.prose'));
@@ -134,7 +134,7 @@ const tourRetrospective: Tour = async (phone, inspectScreen) => {
   await inspectScreen('photos');
 
   await phone.openApp('/retrospective/2026-01');
-  await page.locator('img').first().waitFor();
+  await page.locator('img:visible').first().waitFor();
   await inspectScreen('one-photo');
 
   await phone.addEntries([{ text: TEXTS[phone.language].run, date: '2025-09-03', done: true }]);

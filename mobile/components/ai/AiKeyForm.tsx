@@ -2,7 +2,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { DiscardDialog } from '@/components/feedback';
 import { SegmentedControl, TextField } from '@/components/form';
 import { AppText, Button, ButtonRow } from '@/components/ui';
@@ -24,15 +24,11 @@ interface AiKeyFormProps {
 
 export function AiKeyForm({ storedProvider, onSaved }: AiKeyFormProps) {
   const { t } = useTranslation();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, clearErrors } = useForm({
     resolver: zodResolver(aiKeySchema),
     defaultValues: { provider: storedProvider ?? PROVIDERS[0], apiKey: '' },
   });
-  const { field: providerField } = useController({
-    control,
-    name: 'provider',
-    rules: { deps: 'apiKey' },
-  });
+  const { field: providerField } = useController({ control, name: 'provider' });
   const { field: keyField, fieldState } = useController({ control, name: 'apiKey' });
   const errorKey = fieldState.error?.message as AiKeyError | undefined;
   const providerName = PROVIDER_NAMES[providerField.value];
@@ -40,11 +36,16 @@ export function AiKeyForm({ storedProvider, onSaved }: AiKeyFormProps) {
   const saving = useSaveAiKey();
   const testing = useTestAiKey();
   const saveKey = handleSubmit((key) => saving.mutate(key, { onSuccess: onSaved }));
-  const testKey = handleSubmit((key) => testing.mutate(key));
+  const testKey = handleSubmit((key) => {
+    // The keyboard would cover the result.
+    Keyboard.dismiss();
+    testing.mutate(key);
+  });
 
-  /** A test result holds only for the provider and key that were tested. */
+  /** An error or a test result holds only for the provider and key that caused it. */
   function changeField(field: { onChange: (value: string) => void }, value: string): void {
     testing.reset();
+    clearErrors();
     field.onChange(value);
   }
 

@@ -1,43 +1,66 @@
-/** The month as a calendar of dots: larger for more done, and ringed on a day with photos. */
+/** The month as a calendar of dots: larger for more done, and bookmarked on a day with photos. */
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { WeekdayLabel } from '@/components/calendar';
-import { AppText } from '@/components/ui';
-import { MAX_COMPACT_FONT_SCALE, Radii, Sizes, Spacing } from '@/constants/Layout';
+import { AppText, Ribbon } from '@/components/ui';
+import { MAX_COMPACT_FONT_SCALE, Radii, Spacing } from '@/constants/Layout';
 import { useTheme } from '@/contexts/ThemeContext';
 import { usePlatform } from '@/hooks/usePlatform';
 import { splitDayKey, toMonthKey, type DayKey } from '@/lib/domain/days';
 import { groupByDate, listMonthWeeks } from '@/lib/domain/monthGrid';
 import type { MonthProps } from './monthProps';
 
-const RING_SIZE = 26;
-const MAX_DOT_SIZE = 16;
-const MIN_DOT_SIZE = 4;
+const MAX_DOT_SIZE = 38;
+const MIN_DOT_SIZE = 18;
+const LEGEND_DOT_SIZE = 14;
+const PHOTO_MARK_SIZE = { width: 6, height: 10 };
 
 interface DayDotProps {
+  day: DayKey;
   /** The day's done entries as a fraction of the fullest day's. */
   doneRatio: number;
   hasPhotos: boolean;
 }
 
-function DayDot({ doneRatio, hasPhotos }: DayDotProps) {
+function Dot({ size }: { size: number }) {
   const { colors } = useTheme();
-  // Even, so that the dot is centred on whole pixels.
-  const size = MIN_DOT_SIZE + 2 * Math.ceil(((MAX_DOT_SIZE - MIN_DOT_SIZE) * doneRatio) / 2);
-  const backgroundColor = doneRatio > 0 ? colors.faded : colors.rule;
   return (
-    <View style={[styles.ring, hasPhotos && { borderColor: colors.accent }]}>
-      <View style={[styles.dot, { width: size, height: size, backgroundColor }]} />
+    <View style={[styles.dot, { width: size, height: size, backgroundColor: colors.accent }]} />
+  );
+}
+
+function DayDot({ day, doneRatio, hasPhotos }: DayDotProps) {
+  return (
+    <View style={styles.day}>
+      {doneRatio > 0 && <Dot size={MIN_DOT_SIZE + (MAX_DOT_SIZE - MIN_DOT_SIZE) * doneRatio} />}
+      <AppText
+        variant="excerpt"
+        color={doneRatio > 0 ? 'ink' : 'faded'}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        style={styles.dayOfMonth}
+      >
+        {splitDayKey(day).dayOfMonth}
+      </AppText>
+      {hasPhotos && (
+        <View style={styles.photoMark}>
+          <Ribbon {...PHOTO_MARK_SIZE} />
+        </View>
+      )}
     </View>
   );
 }
 
-function LegendItem({ label, ...dotProps }: DayDotProps & { label: string }) {
+function Legend() {
+  const { t } = useTranslation();
   return (
-    <View style={styles.legendItem}>
-      <DayDot {...dotProps} />
+    <View style={styles.legend}>
+      <Dot size={LEGEND_DOT_SIZE} />
+      <AppText variant="hint" color="faded" style={styles.firstLegendLabel}>
+        {t('retrospective.days.done')}
+      </AppText>
+      <Ribbon {...PHOTO_MARK_SIZE} />
       <AppText variant="hint" color="faded">
-        {label}
+        {t('retrospective.days.photos')}
       </AppText>
     </View>
   );
@@ -69,28 +92,17 @@ export function DayDotChart({ month, records }: MonthProps) {
           {week.map((day) => (
             <View key={day} style={styles.cell}>
               {toMonthKey(day) === month && (
-                <>
-                  <DayDot
-                    doneRatio={countDone(day) / maxDoneCount}
-                    hasPhotos={day in photosByDate}
-                  />
-                  <AppText
-                    variant="cell"
-                    color="faded"
-                    maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-                  >
-                    {splitDayKey(day).dayOfMonth}
-                  </AppText>
-                </>
+                <DayDot
+                  day={day}
+                  doneRatio={countDone(day) / maxDoneCount}
+                  hasPhotos={day in photosByDate}
+                />
               )}
             </View>
           ))}
         </View>
       ))}
-      <View style={styles.legend}>
-        <LegendItem label={t('retrospective.days.done')} doneRatio={0.5} hasPhotos={false} />
-        <LegendItem label={t('retrospective.days.photos')} doneRatio={0} hasPhotos />
-      </View>
+      <Legend />
     </View>
   );
 }
@@ -98,22 +110,21 @@ export function DayDotChart({ month, records }: MonthProps) {
 const styles = StyleSheet.create({
   week: { flexDirection: 'row', marginBottom: Spacing.xs },
   cell: { flex: 1, alignItems: 'center' },
-  ring: {
-    width: RING_SIZE,
-    height: RING_SIZE,
+  day: {
+    width: MAX_DOT_SIZE,
+    height: MAX_DOT_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: Radii.pill,
-    borderWidth: Sizes.hairline,
-    borderColor: 'transparent',
   },
-  dot: { borderRadius: Radii.pill },
+  dot: { borderRadius: Radii.pill, opacity: 0.18 },
+  dayOfMonth: { position: 'absolute' },
+  photoMark: { position: 'absolute', top: 1, right: 2 },
   legend: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
+    alignItems: 'center',
     justifyContent: 'center',
-    columnGap: Spacing.side,
+    gap: 6,
     marginTop: Spacing.md,
   },
-  legendItem: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  firstLegendLabel: { marginRight: Spacing.lg },
 });

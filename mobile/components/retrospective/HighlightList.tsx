@@ -41,15 +41,13 @@ function RoutineRow({ routine: { firstEntry, count } }: { routine: TitleGroup })
   const { t } = useTranslation();
   return (
     <View accessible style={styles.routine}>
-      <View style={styles.routineLabels}>
-        <AppText variant="entry" numberOfLines={2} style={styles.title}>
-          {firstEntry.text}
-        </AppText>
-        <AppText variant="label" color="faded">
-          {t('retrospective.timesDone', { timesDone: count })}
-        </AppText>
-      </View>
+      <AppText variant="entry" numberOfLines={2} style={styles.title}>
+        {firstEntry.text}
+      </AppText>
       <TallyMarks count={count} />
+      <AppText variant="label" color="faded" style={styles.timesDone}>
+        {t('retrospective.timesDone', { timesDone: count })}
+      </AppText>
     </View>
   );
 }
@@ -89,11 +87,11 @@ const styles = StyleSheet.create({
   dayOfMonth: { minWidth: 30, textAlign: 'right' },
   title: { flex: 1 },
   routines: {
-    gap: Spacing.lg,
+    gap: Spacing.md,
     marginTop: Spacing.md,
     padding: Spacing.xl,
     borderRadius: Radii.card,
   },
-  routine: { gap: 6 },
-  routineLabels: { flexDirection: 'row', alignItems: 'baseline', gap: Spacing.md },
+  routine: { flexDirection: 'row', alignItems: 'center', gap: Spacing.sm },
+  timesDone: { minWidth: 28, textAlign: 'right' },
 });

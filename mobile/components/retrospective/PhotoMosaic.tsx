@@ -17,7 +17,7 @@ export function PhotoMosaic({ photos }: { photos: Photo[] }) {
       {selectPhotos(photos, CELL_WIDTHS.length).map((photo, index) => (
         <View key={photo.id} style={[styles.cell, { width: CELL_WIDTHS[index] }]}>
           <PhotoButton photo={photo} index={index} resolution="full" style={styles.photo} />
-          <AppText variant="hint" color="faded" numberOfLines={2}>
+          <AppText variant="hint" color="faded" numberOfLines={2} style={styles.caption}>
             {[formatDate(photo.date, 'monthDayShort'), photo.caption].filter(Boolean).join(' · ')}
           </AppText>
         </View>
@@ -35,4 +35,5 @@ const styles = StyleSheet.create({
   },
   cell: { flexGrow: 1, gap: 6, paddingHorizontal: Spacing.xs },
   photo: { height: 148 },
+  caption: { paddingRight: Spacing.md },
 });

@@ -33,5 +33,5 @@ export function TallyMarks({ count }: { count: number }) {
 }
 
 const styles = StyleSheet.create({
-  groups: { flexDirection: 'row', flexWrap: 'wrap', gap: Spacing.sm },
+  groups: { maxWidth: '36%', flexDirection: 'row', flexWrap: 'wrap', gap: Spacing.xs },
 });

@@ -11,7 +11,7 @@ export const retrospective = {
     allDone_other: '{{month}} held {{count}} entries, and every one got done.',
     busiestWeekday: '{{weekday}}s were the fullest.',
     routine: 'Came back {{timesDone}} times to “{{title}}”.',
-    occasions: 'Made time for {{titles}}.',
+    occasions: 'Among them: {{items}}.',
     quotedTitle: '“{{title}}”',
     titleSeparator: ' and ',
   },

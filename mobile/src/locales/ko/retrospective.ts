@@ -11,7 +11,7 @@ export const retrospective: Translation<typeof english> = {
     allDone_other: '{{month}}에는 {{count}}가지 일을 적고 다 마쳤어요.',
     busiestWeekday: '{{weekday}}에 일이 가장 많았어요.',
     routine: '{{timesDone}}번이나 ‘{{title}}’에 시간을 냈어요.',
-    occasions: '{{titles}}도 이달의 일이었어요.',
+    occasions: '그중에는 {{items}}도 있었어요.',
     quotedTitle: '‘{{title}}’',
     titleSeparator: ', ',
   },
@@ -38,7 +38,7 @@ export const retrospective: Translation<typeof english> = {
   photos: '이달의 사진',
   saved: '회고를 저장했어요.',
   delete: '회고 삭제',
-  noRecords: '이달의 일정과 사진이 여기에 모여요. 직접 몇 줄 적어 둘 수도 있어요.',
+  noRecords: '이달의 일정과 사진이 여기에 모여요.\n직접 몇 줄 적어 둘 수도 있어요.',
   future: {
     title: '아직 오지 않은 달이에요',
     body: '회고는 지나온 날을 돌아보는 글이에요. 그달이 시작되면 볼 수 있어요.',

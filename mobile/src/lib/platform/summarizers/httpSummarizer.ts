@@ -7,7 +7,8 @@ import { SummarizerError, type Summarizer, type SummarizerRequest } from '@/lib/
 /** Thinking counts towards the limit, so it is far above the length of an answer. */
 export const MAX_OUTPUT_TOKENS = 2048;
 
-const DEFAULT_TIMEOUT_MS = 10_000;
+/** Covers a whole `generateText` call, including the replacement of a retired model. */
+const TIMEOUT_MS = 10_000;
 const MIN_SERVER_ERROR_STATUS = 500;
 const REASONS_BY_STATUS: Partial<Record<number, AiFailureReason>> = {
   401: 'invalidKey',
@@ -34,8 +35,6 @@ export interface ProviderApi {
 
 export interface HttpSummarizerOptions {
   baseUrl?: string;
-  /** Covers a whole `generateText` call, including the replacement of a retired model. */
-  timeoutMs?: number;
   headers?: Record<string, string>;
 }
 
@@ -53,7 +52,7 @@ function getFailureReason(api: ProviderApi, error: unknown): AiFailureReason {
 
 export function createHttpSummarizer(
   api: ProviderApi,
-  { baseUrl = api.baseUrl, timeoutMs = DEFAULT_TIMEOUT_MS, headers }: HttpSummarizerOptions = {},
+  { baseUrl = api.baseUrl, headers }: HttpSummarizerOptions = {},
 ): Summarizer {
   const client = axios.create({
     baseURL: baseUrl,
@@ -85,7 +84,7 @@ export function createHttpSummarizer(
     async generateText(request) {
       // axios's `timeout` applies to one request, and does not end a response that trickles in.
       const controller = new AbortController();
-      const timer = setTimeout(() => controller.abort(), timeoutMs);
+      const timer = setTimeout(() => controller.abort(), TIMEOUT_MS);
       try {
         const answer = (await requestAnswer(request, controller.signal)).trim();
         if (answer === '') throw new SummarizerError('emptyAnswer');

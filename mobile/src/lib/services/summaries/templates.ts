@@ -54,24 +54,32 @@ function describeBusiestWeekday({ entries }: PeriodRecords, i18n: I18n): string 
   });
 }
 
-export function buildMonthTemplate(month: MonthKey, records: PeriodRecords, i18n: I18n): string {
-  const { t } = i18n;
+function describeHighlights(records: PeriodRecords, { t }: I18n): string {
   const { routines, occasions } = selectHighlights(records);
   const [routine] = routines;
   const titles = occasions
     .slice(0, MAX_NAMED_OCCASION_COUNT)
-    .map((entry) => t('retrospective.template.quotedTitle', { title: entry.text }))
-    .join(t('retrospective.template.titleSeparator'));
-  const text = joinSentences([
-    records.entries.length > 0 && describeCounts(month, records, i18n),
-    describeBusiestWeekday(records, i18n),
+    .map((entry) => t('retrospective.template.quotedTitle', { title: entry.text }));
+  const items = titles.join(t('retrospective.template.titleSeparator'));
+  const namesEveryEntry = titles.length === records.doneEntries.length;
+  return joinSentences([
+    items !== '' &&
+      t(namesEveryEntry ? 'summary.template.done' : 'retrospective.template.occasions', { items }),
     routine &&
       t('retrospective.template.routine', {
         timesDone: routine.count,
         title: routine.firstEntry.text,
       }),
-    titles !== '' && t('retrospective.template.occasions', { titles }),
-    records.photos.length > 0 && t('summary.template.photos', { count: records.photos.length }),
   ]);
-  return text || t('retrospective.template.quiet');
+}
+
+export function buildMonthTemplate(month: MonthKey, records: PeriodRecords, i18n: I18n): string {
+  const { entries, photos } = records;
+  const text = joinSentences([
+    entries.length > 0 && describeCounts(month, records, i18n),
+    describeHighlights(records, i18n),
+    describeBusiestWeekday(records, i18n),
+    photos.length > 0 && i18n.t('summary.template.photos', { count: photos.length }),
+  ]);
+  return text || i18n.t('retrospective.template.quiet');
 }

@@ -31,6 +31,7 @@ describe('an English answer', () => {
     'I ran 5k at 9:05 and met the team from 14:00 to 16:00.',
     'I ran at 09:05, and the meeting began at 2 p.m. and ended at 4 P.M.',
     'The team met 2–4 pm.',
+    'The team met 2-4.',
     'The team met from two to four.',
     'The team met from 2 pm to 4.',
     'The team met between two and four in the afternoon.',
@@ -98,6 +99,8 @@ describe('an English answer', () => {
     'I had three meetings.',
     'I drank four coffees.',
     'I ran 10k.',
+    'It was my third run this week.',
+    'I kept 3 photos and bought 3 stamps.',
     'I bought a dozen stamps.',
     'On January 11 I ran.',
   ])('is rejected for a count: %s', (answer) => {
@@ -137,6 +140,7 @@ describe('a Korean answer', () => {
     '정오에 반찬을 샀다.',
     '세 시간 동안 회의했다.',
     '삼십 분 달렸다.',
+    '반 시간 달렸다.',
     '새벽에 달렸다.',
   ])('is rejected for a time: %s', (answer) => {
     expect(findAnswerFault(answer, KOREAN_DAY)).toBe('unsupportedTime');
@@ -154,6 +158,8 @@ describe('a Korean answer', () => {
     '회의를 세 번 했다.',
     '커피를 네 잔 마셨다.',
     '10km를 달렸다.',
+    '사흘 만에 달렸다.',
+    '사진 백 장을 찍었다.',
   ])('is rejected for a count: %s', (answer) => {
     expect(findAnswerFault(answer, KOREAN_DAY)).toBe('unsupportedCount');
   });

@@ -25,6 +25,7 @@ type Groups = Partial<Record<string, string>>;
 
 export interface ClaimRule {
   pattern: RegExp;
+  /** In `sentence`, whatever an earlier rule has read is replaced by `CONSUMED_TEXT`. */
   readClaim: (groups: Groups, sentence: string) => Claim;
 }
 

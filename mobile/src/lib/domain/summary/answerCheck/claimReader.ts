@@ -11,7 +11,7 @@ function listSentenceClaims(sentence: string): Claim[] {
   let unreadText = sentence;
   for (const { pattern, readClaim } of RULES) {
     for (const match of unreadText.matchAll(pattern)) {
-      claims.push(readClaim(match.groups ?? {}, sentence));
+      claims.push(readClaim(match.groups ?? {}, unreadText));
     }
     unreadText = unreadText.replace(pattern, CONSUMED_TEXT);
   }

@@ -8,9 +8,9 @@ export const NUMBER = regex`\d+(?:\.\d+)?`;
 const COUNT = regex`(?<![\d.])(?<count>${NUMBER})`;
 const ADJECTIVES = `(?:(?!(?:${FUNCTION_WORD}|times|things|kept|took) )[a-z]+ ){0,2}`;
 const PHOTO_NOUN = regex`\b(?:photo|photograph|picture|pic|snapshot|snap|shot|image)s?\b`;
-const ENTRY_NOUN = regex`(?:things?|tasks?|items?|entry|entries|plans?|activity|activities|to-dos?)\b`;
+const ENTRY_NOUN = regex`(?:things?|tasks?|items?|entry|entries|plans?|activity|activities|to-dos?|accomplishments?)\b`;
 const KOREAN_FILLER = '[은는을를이가도만]? ?(?:(?:모두|총|딱|무려) )?';
-const KOREAN_ENTRY_NOUN = '(?<![가-힣])(?:일정|일과|할일|일)';
+const KOREAN_ENTRY_NOUN = '(?<![가-힣])(?:일정|일과|활동|할일|일)';
 
 export const PHOTO_MENTION = new RegExp(regex`\b(?:photo|picture|snapshot)|사진|촬영`);
 const NEGATION = /\b(?:no|not|none|without)\b|n't|없|않|못|안 /;
@@ -53,7 +53,7 @@ export const COUNT_RULES: ClaimRule[] = [
   ]),
 
   defineClaimRule(`${COUNT} ${ADJECTIVES}${ENTRY_NOUN}`, readEntryCount),
-  defineClaimRule(`${COUNT} ?(?:가지|[개건]의 (?:할 )?${KOREAN_ENTRY_NOUN})`, readEntryCount),
+  defineClaimRule(`${COUNT} ?(?:가지|[개건번]의 (?:할 )?${KOREAN_ENTRY_NOUN})`, readEntryCount),
   defineClaimRule(`${KOREAN_ENTRY_NOUN}${KOREAN_FILLER}${COUNT} ?[개건]`, readEntryCount),
 
   // A number with no noun, or with a general one, may count the entries: "finished all 3".

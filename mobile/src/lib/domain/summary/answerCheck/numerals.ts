@@ -15,6 +15,9 @@ const TEENS = defineSequence(
   10,
 );
 const TENS = defineSequence('twenty thirty forty fifty sixty seventy eighty ninety', 20, 10);
+/** "First" and "second" mostly order a story and count nothing. */
+const ORDINALS = defineSequence('third fourth fifth sixth seventh eighth ninth tenth', 3);
+const DAY_COUNTS = defineSequence('이틀 사흘 나흘 닷새 엿새', 2);
 const NATIVE_ONES = defineSequence('한,하나 두,둘 세,셋,석 네,넷,넉 다섯 여섯 일곱 여덟 아홉', 1);
 const NATIVE_TENS = defineSequence('열 스물,스무 서른 마흔 쉰 예순 일흔 여든 아흔', 10, 10);
 const SINO_ONES = defineSequence('일 이 삼 사 오 육 칠 팔 구', 1);
@@ -66,6 +69,7 @@ const REWRITES = [
   defineRewrite(regex`\ba (?:couple|pair) of\b`, () => 2),
   defineRewrite(regex`\b(half )?a dozen\b`, (half) => (half ? 6 : 12)),
   defineRewrite(regex`\ba single\b`, () => 1),
+  defineRewrite(regex`\b(${ORDINALS.pattern})(?= )`, (word) => `${ORDINALS.getValue(word)}th`),
   defineRewrite(regex`\bzero\b`, () => 0),
   defineRewrite(regex`\b(?:half an |half[ -])hour\b`, () => '30 minutes'),
   defineRewrite(regex`\ban(?= hour\b)|\ba(?= hundred\b)`, () => 1),
@@ -85,6 +89,9 @@ const REWRITES = [
   ),
   defineRewrite(regex`(?<=\d),(?=\d{3}\b)`, () => ''),
 
+  defineRewrite(`(${DAY_COUNTS.pattern})`, (word) => `${DAY_COUNTS.getValue(word)}일`),
+  defineRewrite('(?<![가-힣])반 ?시간', () => '30분'),
+  defineRewrite(`(?<![가-힣])백(?= ?${COUNTER})`, () => 100),
   // Most Korean numerals are also ordinary words (한 일, 열쇠, 이 분), so they need a counter.
   defineRewrite(`(?<![가-힣])(${NATIVE_TENS.pattern}) ?(${NATIVE_ONES.pattern})`, sumWords),
   defineRewrite(

@@ -34,6 +34,11 @@ function readTime(groups: TimeGroups, offsetMin = readMinutes(groups)): Claim {
     .map((minute): Fact => `time:${(minute + offsetMin + MINUTES_PER_DAY) % MINUTES_PER_DAY}`);
 }
 
+/** With no preposition, the number may belong to a title: "read chapter 3 in the morning". */
+function readTimeOrTitleNumber(groups: TimeGroups): Claim {
+  return [...readTime(groups), `titleNumber:${Number(groups.hour)}`];
+}
+
 function readDuration(durationMin: number, relativeWord: string | undefined): Claim {
   const duration: Fact = `duration:${durationMin}`;
   return relativeWord ? [duration, `interval:${durationMin}`] : [duration];
@@ -97,10 +102,11 @@ export const TIME_RULES: ClaimRule[] = [
   defineClaimRule(`${TIME_PREPOSITION}${HOUR}(?:${SUFFIX}|(?! of)${PHRASE_END})`, (groups) =>
     readTime(groups),
   ),
-  // With no preposition the number may belong to a title: "read chapter 3 in the morning".
+  // Either end of 12-1
+  defineClaimRule(regex`(?:(?<=\d-)|(?=\d\d?-\d))${HOUR}`, readTimeOrTitleNumber),
+  // 3 in the morning
   defineClaimRule(`${HOUR}(?= (?:in the|this|at) )(?=${SUFFIX})`, (groups) => [
-    ...readTime(groups),
-    `titleNumber:${Number(groups.hour)}`,
+    ...readTimeOrTitleNumber(groups),
     `entrySubtotal:${Number(groups.hour)}`,
   ]),
   // "Before noon" is true of any morning, so it states no time.
