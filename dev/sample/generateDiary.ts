@@ -49,7 +49,7 @@ export interface SampleDay {
 
 /** `month` and `tenYears` have equal density; ten years hold about 40,000 entries and 10,000 photos. */
 export const DIARY_SHAPES = {
-  small: { dayCount: 75, entriesPerDay: 2.5, photosPerDay: 0.6 },
+  small: { dayCount: 75, entriesPerDay: 2.5, photosPerDay: 0.7 },
   month: { dayCount: 31, entriesPerDay: 11, photosPerDay: 2.75 },
   tenYears: { dayCount: 3653, entriesPerDay: 11, photosPerDay: 2.75 },
 } satisfies Record<string, DiaryShape>;
@@ -59,12 +59,23 @@ export type DiarySize = keyof typeof DIARY_SHAPES;
 const FUTURE_DAY_COUNT = 28;
 const FUTURE_DENSITY = 0.4;
 const CLOSING_MIN = 23 * MINUTES_PER_HOUR;
+const ROTATION_STEP = 3;
 const WEEKEND_DAYS = [0, 6];
 
 /** An integer near `mean`, whose expected value is `mean`. */
 function pickCount(random: SeededRandom, mean: number): number {
   const spread = mean >= 2 ? random.nextInteger(-1, 1) : 0;
   return Math.floor(mean) + Number(random.nextBoolean(mean % 1)) + spread;
+}
+
+function getEpochDay(date: DayKey): number {
+  return countDaysBetween('1970-01-01', date);
+}
+
+/** Starts the list at a different item on each day, so that neighbouring days do not repeat. */
+function rotateByDate<Item>(items: readonly Item[], date: DayKey): Item[] {
+  const offset = (getEpochDay(date) * ROTATION_STEP) % items.length;
+  return [...items.slice(offset), ...items.slice(0, offset)];
 }
 
 function generateUuid(random: SeededRandom): string {
@@ -109,7 +120,10 @@ export function buildSamplePhoto(id: string, date: DayKey, picture: PictureName)
 }
 
 function generatePhotos(random: SeededRandom, date: DayKey, options: DiaryOptions): SamplePhoto[] {
-  const pictures = random.pickItems(PICTURE_NAMES, pickCount(random, options.photosPerDay));
+  const pictures = rotateByDate(PICTURE_NAMES, date).slice(
+    0,
+    pickCount(random, options.photosPerDay),
+  );
   return pictures.map((picture) => ({
     ...buildSamplePhoto(generateUuid(random), date, picture),
     caption: random.nextBoolean(0.4) ? CAPTIONS[picture][options.language] : null,
@@ -119,7 +133,7 @@ function generatePhotos(random: SeededRandom, date: DayKey, options: DiaryOption
 /** A day depends on the seed and its date only, so diaries of different lengths agree on it. */
 function generateDay(date: DayKey, options: DiaryOptions): SampleDay {
   const { today, language, seed = 1 } = options;
-  const random = createSeededRandom(seed * 100_000 + countDaysBetween('1970-01-01', date));
+  const random = createSeededRandom(seed * 100_000 + getEpochDay(date));
   const entries = generateEntries(random, date, options);
   const photos = date <= today ? generatePhotos(random, date, options) : [];
   const doneEntries = entries
@@ -132,7 +146,9 @@ function generateDay(date: DayKey, options: DiaryOptions): SampleDay {
     date,
     entries,
     photos,
-    memos: random.pickItems(MEMOS, memoCount).map((memo) => ({ date, text: memo[language] })),
+    memos: rotateByDate(MEMOS, date)
+      .slice(0, memoCount)
+      .map((memo) => ({ date, text: memo[language] })),
     summaries: random.pickItems(REFLECTIONS, summaryCount).map((reflection) => ({
       date,
       text: `${doneEntries.map((entry) => entry.text).join(', ')}. ${reflection[language]}`,

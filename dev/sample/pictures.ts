@@ -68,6 +68,6 @@ const SHAPES = {
 export type PictureName = keyof typeof SHAPES;
 export const PICTURE_NAMES = Object.keys(SHAPES) as PictureName[];
 
-export function drawPicture(name: PictureName): string {
-  return `<svg xmlns="http://www.w3.org/2000/svg" width="1200" height="900" viewBox="0 0 400 300">${SHAPES[name]}</svg>`;
+export function drawPicture(name: PictureName, width: number): string {
+  return `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${width * 0.75}" viewBox="0 0 400 300">${SHAPES[name]}</svg>`;
 }

@@ -15,9 +15,12 @@ import {
   type SampleDay,
 } from './generateDiary';
 import { CAPTIONS, MEMORIES } from './phrases';
-import { drawPicture, PICTURE_NAMES } from './pictures';
+import { drawPicture, PICTURE_NAMES, type PictureName } from './pictures';
 
-const PICTURE_OPTIONS = { maxEdge: 1200, quality: 0.9 };
+const FILE_VARIANTS = [
+  { pathName: 'photoPath', width: 1200 },
+  { pathName: 'thumbnailPath', width: 512 },
+] as const;
 
 function buildMemoryDays(today: DayKey, language: Language): SampleDay[] {
   return MEMORY_KINDS.map((kind) => {
@@ -29,7 +32,7 @@ function buildMemoryDays(today: DayKey, language: Language): SampleDay[] {
   });
 }
 
-/** Writing 10,000 files takes the browser minutes, so the benchmark sizes use one per picture. */
+/** The benchmark sizes use one file for each picture, which avoids 20,000 writes in the browser. */
 function sharePhotoFiles(day: SampleDay): SampleDay {
   const photos = day.photos.map((photo) => ({ ...photo, fileName: `${photo.picture}.jpg` }));
   return { ...day, photos };
@@ -43,16 +46,21 @@ function buildDays(size: DiarySize, today: DayKey, language: Language): SampleDa
   return [...memoryDays, ...days.filter((day) => !memoryDates.includes(day.date))];
 }
 
-async function writePhotoFiles({ context }: Services, days: SampleDay[]): Promise<void> {
+/** Writes the thumbnails too, as an import does. */
+async function writePictureFiles(
+  { context }: Services,
+  picture: PictureName,
+  days: SampleDay[],
+): Promise<void> {
   const { database, platform } = context;
-  const photos = days.flatMap((day) => day.photos);
-  for (const picture of PICTURE_NAMES) {
-    const copies = photos.filter((photo) => photo.picture === picture);
-    const svgUri = `data:image/svg+xml,${encodeURIComponent(drawPicture(picture))}`;
-    await withTemporaryJpeg(platform, svgUri, PICTURE_OPTIONS, async (jpegUri) => {
-      for (const fileName of new Set(copies.map((photo) => photo.fileName))) {
-        const { photoPath } = await database.read((session) => getPhotoPaths(session, fileName));
-        await platform.files.copyFile(jpegUri, photoPath);
+  const photos = days.flatMap((day) => day.photos).filter((photo) => photo.picture === picture);
+  const fileNames = new Set(photos.map((photo) => photo.fileName));
+  for (const { pathName, width } of FILE_VARIANTS) {
+    const svgUri = `data:image/svg+xml,${encodeURIComponent(drawPicture(picture, width))}`;
+    await withTemporaryJpeg(platform, svgUri, { maxEdge: width, quality: 0.9 }, async (jpegUri) => {
+      for (const fileName of fileNames) {
+        const paths = await database.read((session) => getPhotoPaths(session, fileName));
+        await platform.files.copyFile(jpegUri, paths[pathName]);
       }
     });
   }
@@ -75,11 +83,6 @@ export async function loadSampleDiary(
   const days = buildDays(size, toDayKey(platform.clock.now()), getLanguage(i18n)).filter(
     (day) => !recordedDates.has(day.date),
   );
-  await writePhotoFiles(services, days);
+  await Promise.all(PICTURE_NAMES.map((picture) => writePictureFiles(services, picture, days)));
   await insertDiary(database, days);
-  if (size === 'small') return;
-  // A real diary has its thumbnails from each import, so a benchmark must not time building them.
-  for (const picture of PICTURE_NAMES) {
-    await services.diary.photos.resolveThumbnailUri(`${picture}.jpg`);
-  }
 }

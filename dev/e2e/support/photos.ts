@@ -15,8 +15,8 @@ export function toJpegFile(name: string, buffer: Buffer): PickerFile {
 }
 
 export async function renderPictureFile(picture: PictureName): Promise<PickerFile> {
-  const svg = Buffer.from(drawPicture(picture));
-  return toJpegFile(`${picture}.jpg`, await sharp(svg).resize(800).jpeg().toBuffer());
+  const svg = Buffer.from(drawPicture(picture, 800));
+  return toJpegFile(`${picture}.jpg`, await sharp(svg).jpeg().toBuffer());
 }
 
 export function listPhotos({ page }: Phone) {
@@ -26,7 +26,7 @@ export function listPhotos({ page }: Phone) {
 }
 
 /** Presses "Add photo" on the open day and chooses `files`. */
-export async function pickFiles(phone: Phone, files: PickerFile[]): Promise<void> {
+export async function pickFiles(phone: Phone, files: PickerFile[] | string[]): Promise<void> {
   const fileChooser = phone.page.waitForEvent('filechooser');
   await phone.getButton(phone.t('diary.photos.add')).click();
   await (await fileChooser).setFiles(files);

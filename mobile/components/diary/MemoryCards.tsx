@@ -1,9 +1,9 @@
 /** The cards on Today for the same day one year and one month ago. */
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card, Touchable } from '@/components/ui';
 import { Spacing } from '@/constants/Layout';
+import { openDay } from '@/hooks/diary/navigation';
 import { useMemories } from '@/hooks/diary/useRecords';
 import { useFormatDate } from '@/hooks/useFormatDate';
 import type { DayKey } from '@/lib/domain/days';
@@ -19,7 +19,7 @@ function MemoryCard({ kind, preview }: Memory) {
   const hasOnlyPlans = entryCount > 0 && doneCount === 0;
 
   return (
-    <Touchable onPress={() => router.navigate({ pathname: '/day/[date]', params: { date } })}>
+    <Touchable onPress={() => openDay(date)}>
       <Card hasRibbon style={styles.card}>
         {coverPhoto && <PhotoThumbnail photo={coverPhoto} />}
         <View style={styles.content}>

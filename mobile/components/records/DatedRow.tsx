@@ -1,9 +1,9 @@
 /** A row of Records: the day's number in the margin, and the whole row opens that day. */
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText, Rule, Touchable } from '@/components/ui';
 import { MAX_COMPACT_FONT_SCALE, Sizes, Spacing } from '@/constants/Layout';
+import { openDay } from '@/hooks/diary/navigation';
 import { useFormatDate } from '@/hooks/useFormatDate';
 import { splitDayKey, type DayKey } from '@/lib/domain/days';
 
@@ -29,14 +29,9 @@ export function DatedRow({
   const formatDate = useFormatDate();
   const name = [formatDate(date, 'full'), ...nameParts].filter(Boolean).join(', ');
 
-  function openDay(): void {
-    Keyboard.dismiss();
-    router.navigate({ pathname: '/day/[date]', params: { date } });
-  }
-
   return (
     <View>
-      <Touchable aria-label={name} onPress={openDay} style={styles.row}>
+      <Touchable aria-label={name} onPress={() => openDay(date)} style={styles.row}>
         <View style={styles.date}>
           {isFirstOfDay && (
             <>

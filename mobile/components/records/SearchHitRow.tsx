@@ -4,7 +4,6 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PhotoThumbnail } from '@/components/diary';
-import { EntryTime } from '@/components/entries';
 import { AppText, Icon } from '@/components/ui';
 import { Spacing } from '@/constants/Layout';
 import { buildExcerpt } from '@/lib/domain/diary/excerpt';
@@ -31,13 +30,16 @@ export const SearchHitRow = memo(function SearchHitRow({
 
   if (hit.kind === 'entry') {
     const color = hit.done ? 'faded' : 'ink';
-    const nameParts = [formatEntryTime(hit, t), excerpt, hit.done ? t('common.done') : ''];
+    const time = formatEntryTime(hit, t);
+    const nameParts = [time, excerpt, hit.done ? t('common.done') : ''];
     return (
       <DatedRow date={hit.date} nameParts={nameParts} {...positionProps}>
         <MarkedText segments={segments} variant="entry" color={color} style={styles.title} />
-        <View style={styles.time}>
+        <View style={styles.status}>
           {hit.done && <Icon icon={Check} size="inline" color="faded" />}
-          <EntryTime entry={hit} color={color} />
+          <AppText variant="label" color={color} style={styles.time}>
+            {time}
+          </AppText>
         </View>
       </DatedRow>
     );
@@ -59,7 +61,7 @@ export const SearchHitRow = memo(function SearchHitRow({
 
 const styles = StyleSheet.create({
   title: { flex: 1 },
-  // The margin lets a start and an end fit in a row of the usual height.
-  time: { flexDirection: 'row', alignItems: 'center', gap: 6, marginVertical: -Spacing.xs },
+  status: { maxWidth: '50%', flexDirection: 'row', alignItems: 'center', gap: 6 },
+  time: { minWidth: 36, flexShrink: 1, textAlign: 'right' },
   passage: { flex: 1, alignSelf: 'flex-start', gap: Spacing.xs },
 });

@@ -1,5 +1,5 @@
 /** Substring search over the `search_text` columns. A page and its count read each row once. */
-import { and, count, desc, eq, inArray, lte, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { addDays, type DayKey } from '@/lib/domain/days';
 import type { SearchHit, SearchPage } from '@/lib/domain/diary/search';
 import type { Session } from './database';
@@ -72,27 +72,28 @@ const SEARCH_SOURCES: SearchSource[] = [
 ];
 
 // `instr` has no wildcards, and unlike FTS it finds a word inside a longer one.
-function containsTerm(table: RecordTable, term: string): SQL {
-  return sql`instr(${table.searchText}, ${term}) > 0`;
+function containsTerm(term: string): SQL {
+  return sql`instr(search_text, ${term}) > 0`;
 }
 
-/** The dates of the table's latest `pageSize` hits, and the count of all its hits. */
+/**
+ * The dates of the table's latest `pageSize` hits, and the count of all its hits.
+ * Written as plain SQL because this runs on each key press, where the query builder's cost shows.
+ */
 async function scanTable(session: Session, table: RecordTable, request: SearchRequest) {
   const { term, lastDay, pageSize } = request;
-  const matchUpTo = (day: DayKey) => and(lte(table.date, day), containsTerm(table, term));
-  const rows = await session
-    .select({ date: table.date })
-    .from(table)
-    .where(matchUpTo(lastDay))
-    .orderBy(desc(table.date))
-    .limit(pageSize);
-  const dates = rows.map((row) => row.date);
+  const fromHitsUpTo = (day: DayKey) =>
+    sql`FROM ${table} WHERE date <= ${day} AND ${containsTerm(term)}`;
+  const dateRows = await session.values<[DayKey]>(
+    sql`SELECT date ${fromHitsUpTo(lastDay)} ORDER BY date DESC LIMIT ${pageSize}`,
+  );
+  const dates = dateRows.flat();
   const stopDay = dates[pageSize - 1];
   if (stopDay === undefined) return { dates, hitCount: dates.length };
 
   // The count resumes at the day on which the limit stopped the scan.
-  const [older] = await session.select({ count: count() }).from(table).where(matchUpTo(stopDay));
-  return { dates, hitCount: dates.indexOf(stopDay) + (older?.count ?? 0) };
+  const [countRow] = await session.values<[number]>(sql`SELECT count(*) ${fromHitsUpTo(stopDay)}`);
+  return { dates, hitCount: dates.indexOf(stopDay) + (countRow?.[0] ?? 0) };
 }
 
 export async function searchRecords(session: Session, request: SearchRequest): Promise<SearchPage> {
@@ -107,7 +108,7 @@ export async function searchRecords(session: Session, request: SearchRequest): P
   for (const { table, dates, listHits } of scans) {
     const days = pageDays.filter((day) => dates.includes(day));
     if (days.length === 0) continue;
-    const condition = and(inArray(table.date, days), containsTerm(table, request.term));
+    const condition = and(inArray(table.date, days), containsTerm(request.term));
     hits.push(...(await listHits(session, condition)));
   }
 

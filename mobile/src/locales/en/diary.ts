@@ -14,6 +14,9 @@ export const diary = {
       storage_one: '{{names}} couldn’t be saved. Check the phone’s free space and add it again.',
       storage_other:
         '{{names}} couldn’t be saved. Check the phone’s free space and add them again.',
+      count_one: '{{count}} photo couldn’t be added.',
+      count_other: '{{count}} photos couldn’t be added.',
+      show: 'See why',
       othersKept_one: 'The other photo was kept.',
       othersKept_other: 'The other {{count}} photos were kept.',
     },

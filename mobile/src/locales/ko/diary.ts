@@ -15,6 +15,8 @@ export const diary: Translation<typeof english> = {
       unreadable_other: '{{names}} 파일을 읽지 못했어요. 앨범에서 열리는지 확인해 주세요.',
       storage_other:
         '{{names}} 파일을 저장하지 못했어요. 휴대폰의 남은 공간을 확인하고 다시 추가해 주세요.',
+      count_other: '사진 {{count}}장을 넣지 못했어요.',
+      show: '이유 보기',
       othersKept_other: '나머지 {{count}}장은 잘 넣었어요.',
     },
   },

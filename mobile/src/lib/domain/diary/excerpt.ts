@@ -14,11 +14,11 @@ const LEADING_CONTEXT_LENGTH = 16;
 
 /** The form in which a typed query is compared. Empty when there is nothing to search for. */
 export function toSearchTerm(query: string): string {
-  return toSearchText(query).trim();
+  return toSearchText(toSingleLine(query));
 }
 
-function collapseWhitespace(text: string): string {
-  return text.replace(/\s+/g, ' ');
+function toSingleLine(text: string): string {
+  return text.replace(/\s+/g, ' ').trim();
 }
 
 /** Moves `index` back if it would split a surrogate pair. */
@@ -27,7 +27,7 @@ function alignToCodePoint(text: string, index: number): number {
 }
 
 export function truncateText(text: string): string {
-  const line = collapseWhitespace(text).trim();
+  const line = toSingleLine(text);
   if (line.length <= EXCERPT_LENGTH) return line;
   return line.slice(0, alignToCodePoint(line, EXCERPT_LENGTH)) + ELLIPSIS;
 }
@@ -43,7 +43,7 @@ function findExcerptStart(searchText: string, matchIndex: number): number {
 
 /** The passage around the first match of `term`, which is a non-empty result of `toSearchTerm`. */
 export function buildExcerpt(text: string, term: string): TextSegment[] {
-  const composedText = text.normalize('NFC');
+  const composedText = toSingleLine(text).normalize('NFC');
   const searchText = toSearchText(composedText);
   const start = findExcerptStart(searchText, searchText.indexOf(term));
   const end = alignToCodePoint(searchText, start + EXCERPT_LENGTH);
@@ -51,8 +51,7 @@ export function buildExcerpt(text: string, term: string): TextSegment[] {
   const segments: TextSegment[] = start > 0 ? [{ text: ELLIPSIS, isMatch: false }] : [];
   let offset = start;
   function appendSegment(length: number, isMatch: boolean): void {
-    const segmentText = collapseWhitespace(composedText.slice(offset, offset + length));
-    if (length > 0) segments.push({ text: segmentText, isMatch });
+    if (length > 0) segments.push({ text: composedText.slice(offset, offset + length), isMatch });
     offset += length;
   }
 
