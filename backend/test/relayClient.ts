@@ -1,5 +1,5 @@
 /** The room routes as supertest requests. */
-import request, { type Response, type Test } from 'supertest';
+import request, { type Test } from 'supertest';
 import {
   createEnvelope,
   getMemberPath,
@@ -38,7 +38,7 @@ export async function fetchEnvelope(relay: Relay, member: Member): Promise<Buffe
   return blob && Buffer.from(blob.ciphertext, 'base64');
 }
 
-export function countStatuses(responses: Response[]): Record<number, number> {
+export function countStatuses(responses: { status: number }[]): Record<number, number> {
   const counts: Record<number, number> = {};
   for (const { status } of responses) counts[status] = (counts[status] ?? 0) + 1;
   return counts;

@@ -1,20 +1,14 @@
 /** Temporary databases on the PostgreSQL server that `TEST_DATABASE_URL` names. */
 import { randomBytes } from 'node:crypto';
-import { Client, type QueryResultRow } from 'pg';
+import type { QueryResultRow } from 'pg';
+import { connectToDatabase } from '../src/database/client';
 
 const SERVER_URL =
   process.env.TEST_DATABASE_URL || 'postgres://postgres:postgres@127.0.0.1:5432/postgres';
-const CONNECT_TIMEOUT_MS = 10_000;
 
 export interface TestDatabase {
   url: string;
   drop: () => Promise<void>;
-}
-
-export async function connectToDatabase(url: string): Promise<Client> {
-  const client = new Client({ connectionString: url, connectionTimeoutMillis: CONNECT_TIMEOUT_MS });
-  await client.connect();
-  return client;
 }
 
 export async function queryDatabase<Row extends QueryResultRow>(

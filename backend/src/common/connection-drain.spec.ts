@@ -7,8 +7,8 @@ import { createEnvelope, createMember } from '../../test/members';
 import { putBlob } from '../../test/relayClient';
 import { startRelayProcess } from '../../test/relayProcess';
 import { openUpload } from '../../test/streamingUpload';
-import { connectToDatabase } from '../../test/testDatabase';
 import { waitUntil } from '../../test/waitUntil';
+import { connectToDatabase } from '../database/client';
 
 let relay;
 beforeEach(async () => {

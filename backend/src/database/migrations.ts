@@ -2,20 +2,13 @@
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { join } from 'node:path';
-import { Client } from 'pg';
+import { connectToDatabase } from './client';
 
-const CONNECT_TIMEOUT_MS = 10_000;
 /** A two-integer advisory key never collides with the single-bigint keys that lock rooms. */
 const MIGRATION_LOCK_KEY = [1, 1];
 
 export async function applyMigrations(databaseUrl: string): Promise<void> {
-  const client = new Client({
-    connectionString: databaseUrl,
-    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-  });
-  // A lost connection also rejects the pending query, which reports it.
-  client.on('error', () => undefined);
-  await client.connect();
+  const client = await connectToDatabase(databaseUrl);
   try {
     // Drizzle's migrator takes no lock of its own. This one is released with the connection.
     await client.query('select pg_advisory_lock($1, $2)', MIGRATION_LOCK_KEY);

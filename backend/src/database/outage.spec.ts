@@ -6,11 +6,12 @@ import {
   countRelayConnections,
   terminateRelayConnections,
 } from '../../test/databaseState';
-import { createEnvelope, createMember, createRoomId } from '../../test/members';
+import { createMember, createRoomId } from '../../test/members';
 import { countStatuses, deleteBlob, fetchEnvelope, getRoom, putBlob } from '../../test/relayClient';
 import { startRelayInstance, startRelayProcess } from '../../test/relayProcess';
-import { connectToDatabase } from '../../test/testDatabase';
+import { startUploadLoad } from '../../test/uploadLoad';
 import { waitUntil } from '../../test/waitUntil';
+import { connectToDatabase } from './client';
 
 const RESPONSE_TIMEOUT_MS = 5000;
 const POOL_SIZE = 10;
@@ -19,6 +20,8 @@ let directRelay;
 let databaseUrl;
 let proxy;
 let relay;
+let lockHolder;
+let load;
 beforeAll(async () => {
   directRelay = await startRelayProcess();
   databaseUrl = directRelay.databaseUrl;
@@ -26,54 +29,24 @@ beforeAll(async () => {
 beforeEach(async () => {
   proxy = await startDatabaseProxy(databaseUrl);
   relay = await startRelayInstance(proxy.url);
+  lockHolder = await connectToDatabase(databaseUrl);
 });
 afterEach(async () => {
+  await load?.stop();
+  await lockHolder.end();
   await relay.terminate();
   await proxy.close();
 });
 afterAll(() => directRelay.stop());
 
-/** Keeps twice as many joins and uploads in flight as the pool has connections. */
-function startLoad() {
-  const uploads = [];
-  let isRunning = true;
-
-  async function runClient() {
-    while (isRunning) {
-      const member = createMember();
-      for (const sequence of [1, 2]) {
-        const status = await putBlob(relay, member, createEnvelope(sequence))
-          .timeout(RESPONSE_TIMEOUT_MS)
-          .then(
-            (response) => response.status,
-            (error) => error.message,
-          );
-        uploads.push({ member, sequence, status });
-      }
-    }
-  }
-  const clients = Array.from({ length: 2 * POOL_SIZE }, runClient);
-
-  return {
-    countStatus: (status) => countStatuses(uploads)[status] ?? 0,
-    async stop() {
-      isRunning = false;
-      await Promise.all(clients);
-      return uploads;
-    },
-  };
-}
-
 /** Blocks one fetch on each pooled connection; a leaked connection would leave one queued. */
 async function expectWholePoolUsable() {
-  const lockHolder = await connectToDatabase(databaseUrl);
   await lockHolder.query('begin; lock table room_members');
   const responses = Promise.all(
     Array.from({ length: POOL_SIZE }, () => getRoom(relay, createRoomId())),
   );
-  await waitUntil(async () => (await countBlockedConnections(databaseUrl)) >= POOL_SIZE).finally(
-    () => lockHolder.end(),
-  );
+  await waitUntil(async () => (await countBlockedConnections(databaseUrl)) >= POOL_SIZE);
+  await lockHolder.query('rollback');
   expect(countStatuses(await responses)).toEqual({ 404: POOL_SIZE });
 }
 
@@ -83,7 +56,7 @@ it.each([
   ['has its connections cut', () => proxy.cutConnections()],
   ['terminates its connections', () => terminateRelayConnections(databaseUrl)],
 ])('loses no upload or connection when PostgreSQL %s under load', async (_name, injectFault) => {
-  const load = startLoad();
+  load = startUploadLoad(relay, { clientCount: 2 * POOL_SIZE, timeoutMs: RESPONSE_TIMEOUT_MS });
   await waitUntil(() => load.countStatus(204) >= 50);
   await waitUntil(async () => {
     await injectFault();
@@ -144,7 +117,6 @@ it('starts without PostgreSQL and becomes ready when it returns', async () => {
 
 it('releases a room lock that a partitioned instance holds', async () => {
   const member = createMember();
-  const lockHolder = await connectToDatabase(databaseUrl);
   await lockHolder.query('begin; lock table room_members');
   const leaveStatus = deleteBlob(relay, member).then(({ status }) => status);
   // The marker is inserted after the room lock has been taken.
@@ -152,7 +124,7 @@ it('releases a room lock that a partitioned instance holds', async () => {
   await waitUntil(async () => (await countRelayConnections(databaseUrl, isInsertBlocked)) > 0);
 
   proxy.dropTraffic();
-  await lockHolder.end();
+  await lockHolder.query('rollback');
 
   expect(await leaveStatus).toBe(503);
   await putBlob(directRelay, createMember(member.roomId)).expect(204);

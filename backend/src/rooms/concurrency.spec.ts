@@ -11,8 +11,8 @@ import {
 } from '../../test/relayClient';
 import { startRelayInstance, startRelayProcess } from '../../test/relayProcess';
 import { openUpload } from '../../test/streamingUpload';
-import { connectToDatabase } from '../../test/testDatabase';
 import { waitUntil } from '../../test/waitUntil';
+import { connectToDatabase } from '../database/client';
 
 let first;
 let second;
