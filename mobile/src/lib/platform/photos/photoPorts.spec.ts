@@ -113,7 +113,7 @@ describe('deleteTemporaryFile', () => {
 
   it('never deletes an original in the photo library', async () => {
     const original = new File('content://media/external/images/1');
-    original.write('original');
+    original.create({ intermediates: true });
 
     await ports.deleteTemporaryFile(original.uri);
 
