@@ -102,6 +102,27 @@ describe('while the app runs', () => {
     },
   );
 
+  test('a holiday is named in muted text', async () => {
+    const { findCell } = await waitForWidget(LARGE);
+
+    const textNodes = listNodes(findCell('2027-01-01')).filter(({ props }) => props.text);
+    expect(textNodes.map(({ props }) => props)).toMatchObject([
+      { text: '1', color: Tones.cream.faded },
+      { text: expect.stringContaining('New Year'), color: Tones.cream.faded },
+    ]);
+  });
+
+  test('delete-all leaves no entry text in any widget', async () => {
+    const serializeTrees = () => JSON.stringify([...launcher.treesById.values()]);
+    await phone.addEntry({ text: 'Dentist' });
+    await phone.services.widgets.waitUntilIdle();
+    expect(serializeTrees()).toContain('Dentist');
+
+    await phone.services.backup.deleteAllData();
+
+    expect(serializeTrees()).not.toContain('Dentist');
+  });
+
   test('tasks without a row are counted on the last row', async () => {
     for (let index = 0; index < 25; index++)
       await phone.addEntry({ text: `Task ${index}`, startMin: index });

@@ -100,6 +100,15 @@ describe('the timeline', () => {
     expect(invalidKeys).toEqual([]);
   });
 
+  test('holds no entry text after delete-all', async () => {
+    await phone.addEntry({ text: 'Dentist' });
+    expect(JSON.stringify(await waitForTimeline())).toContain('Dentist');
+
+    await phone.services.backup.deleteAllData();
+
+    expect(JSON.stringify(mockAppGroup)).not.toContain('Dentist');
+  });
+
   test('the widget is drawn on 1 February with the app closed since 31 January', async () => {
     phone.platform.clock.setTime(toInstant('2027-01-31', 1200));
     await phone.addEntry({ text: 'Rent', date: '2027-02-01' });

@@ -49,6 +49,18 @@ test.each([
   expect([month.weekdayLabels.join(''), month.weeks[0][0].date]).toEqual([labels, firstDate]);
 });
 
+test.each([
+  ['auto', ['2027-01-01']],
+  ['US', ['2027-01-01', '2027-01-18']],
+  ['none', []],
+])('marks the holidays of the country setting %s', async (holidayCountry, expectedDates) => {
+  await phone.services.context.settings.updateSettings({ holidayCountry });
+
+  const cells = (await waitForPage()).month.weeks.flat().filter((cell) => cell.isInMonth);
+
+  expect(cells.filter((cell) => cell.holidayName).map((cell) => cell.date)).toEqual(expectedDates);
+});
+
 test('cuts a long title to one line without splitting a surrogate pair', async () => {
   await phone.addEntry({ text: `ab\n${'🎁'.repeat(200)}` });
 

@@ -4,12 +4,13 @@ import { createChangeBus } from '@/lib/db/changes';
 import { openDatabase, type Database } from '@/lib/db/database';
 import { listEntries } from '@/lib/db/entryStore';
 import { addDays, getMonthRange, listDays, toDayKey, toMonthKey } from '@/lib/domain/days';
+import { createHolidayLookup, resolveHolidayCountry } from '@/lib/domain/holidays';
 import { groupByDate } from '@/lib/domain/monthGrid';
 import { TODAY_URL } from '@/lib/domain/widgets/links';
 import type { WidgetSnapshot } from '@/lib/domain/widgets/snapshot';
 import type { Platform } from '@/lib/ports/platform';
 import { readSettings } from '@/lib/services/settingsService';
-import { createI18n } from '@/locales';
+import { createI18n, getLanguage } from '@/locales';
 import { DEFAULT_SETTINGS, type Settings } from '@/schemas/settings';
 import { buildPages } from './pages';
 
@@ -42,11 +43,12 @@ export async function readSnapshot(
   const { from } = getMonthRange(toMonthKey(today));
   const { to } = getMonthRange(toMonthKey(addDays(today, pageCount - 1)));
   const entries = await database.read((session) => listEntries(session, { from, to }));
+  const country = resolveHolidayCountry(settings.holidayCountry, platform.locale.getRegion());
   const pages = buildPages(listDays(today, pageCount), {
     i18n,
     firstWeekday: platform.locale.getFirstWeekday(),
     entriesByDate: groupByDate(entries),
-    getHolidayName: () => undefined,
+    getHolidayName: createHolidayLookup(country, getLanguage(i18n)),
   });
   return { ...buildEmptySnapshot(settings, i18n), pages };
 }
