@@ -29,6 +29,17 @@ async function openViewer(phone, photoCount, name = 'Photo 1') {
   await expect(getImage(phone, name)).toBeInViewport({ ratio: 0.9 });
 }
 
+/** Holds the database queue, so that an import stays on its first photo until it is resumed. */
+async function pauseImport(phone) {
+  await phone.getButton('Add photo').waitFor();
+  const releaseQueue = await phone.page.evaluateHandle(() => {
+    const { promise, resolve } = Promise.withResolvers();
+    void window.galpi.services.context.database.read(() => promise);
+    return resolve;
+  });
+  return () => releaseQueue.evaluate((release) => release());
+}
+
 /** Moves one finger for each `[fromX, toX]` pair across the middle of the screen. */
 async function dragFingers({ page }, ...paths) {
   const devTools = await page.context().newCDPSession(page);
@@ -48,17 +59,11 @@ async function dragFingers({ page }, ...paths) {
 
 test('several photos are added to today at once, with progress', async ({ phone }) => {
   const files = await Promise.all(['sunset', 'coffee'].map(renderPictureFile));
-  await phone.getButton('Add photo').waitFor();
-  // Holds the database queue, so that the import stays on its first photo.
-  await phone.page.evaluate(() => {
-    const { promise, resolve } = Promise.withResolvers();
-    window.releaseDatabase = resolve;
-    void window.galpi.services.context.database.read(() => promise);
-  });
+  const resumeImport = await pauseImport(phone);
 
   await pickFiles(phone, files);
   await expect(phone.page.getByRole('progressbar', { name: 'Adding photo 1 of 2' })).toBeVisible();
-  await phone.page.evaluate(() => window.releaseDatabase());
+  await resumeImport();
 
   await expect(phone.getButton(/^Photo \d$/)).toHaveCount(2);
   expect(await listPhotos(phone)).toMatchObject([{ date: '2027-01-11' }, { date: '2027-01-11' }]);
@@ -107,6 +112,33 @@ test('one unreadable picture is named, and the others are kept', async ({ phone 
     /IMG_0412\.jpg couldn’t be read\..*The other photo was kept\./,
   );
   expect(await listPhotos(phone)).toHaveLength(1);
+});
+
+test('a failure after the day was left shows a toast that leads to it', async ({ phone }) => {
+  const files = [await renderPictureFile('sunset'), toJpegFile('IMG_0412.jpg', Buffer.from('x'))];
+  const resumeImport = await pauseImport(phone);
+  await pickFiles(phone, files);
+  await phone.openTab('records');
+  await resumeImport();
+
+  await phone.getButton('See why').click();
+
+  await expect(phone.page.getByRole('alert')).toContainText('IMG_0412.jpg');
+});
+
+test('a thumbnail that was cut short gives way to the photo, and is rebuilt', async ({ phone }) => {
+  await addPhotos(phone, 1);
+  const [{ fileName }] = await listPhotos(phone);
+  await phone.page.evaluate(async (path) => {
+    await (await window.galpi.services.context.platform.files.openWriter(path)).close();
+  }, `cache/thumbnails/initial/${fileName}`);
+  const tileImage = phone.getButton('Photo 1').locator('img').last();
+
+  await phone.openApp();
+  await expect(tileImage).toHaveJSProperty('naturalWidth', 800);
+
+  await phone.openApp();
+  await expect(tileImage).toHaveJSProperty('naturalWidth', 512);
 });
 
 test('the viewer opens on the tapped photo, and a swipe shows the next', async ({ phone }) => {

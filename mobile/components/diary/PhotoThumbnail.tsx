@@ -1,12 +1,11 @@
 /** A photo cropped to fill a rounded tile. It is decorative: the control around it has the name. */
 import { Image } from 'expo-image';
 import ImageOff from 'lucide-react-native/icons/image-off';
-import { useState } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon } from '@/components/ui';
 import { Radii, Sizes } from '@/constants/Layout';
 import { useTheme } from '@/contexts/ThemeContext';
-import { usePhotoUri, type PhotoResolution } from '@/hooks/diary/usePhotos';
+import { usePhotoSource, type PhotoResolution } from '@/hooks/diary/usePhotoSource';
 import type { Photo } from '@/lib/domain/diary/records';
 
 interface PhotoThumbnailProps {
@@ -23,19 +22,18 @@ export function PhotoThumbnail({
   style = styles.square,
 }: PhotoThumbnailProps) {
   const { colors } = useTheme();
-  const { data: uri, isError } = usePhotoUri(fileName, resolution);
-  const [failedUri, setFailedUri] = useState<string | null>(null);
+  const { uri, isUnreadable, handleLoadError } = usePhotoSource(fileName, resolution);
 
   return (
     <View aria-hidden style={[styles.tile, { backgroundColor: colors.wash }, style]}>
-      {isError || uri === failedUri ? (
+      {isUnreadable ? (
         <Icon icon={ImageOff} color="faded" />
       ) : (
         <Image
           source={uri}
           recyclingKey={fileName}
           cachePolicy="none"
-          onError={() => setFailedUri(uri ?? null)}
+          onError={handleLoadError}
           style={StyleSheet.absoluteFill}
         />
       )}

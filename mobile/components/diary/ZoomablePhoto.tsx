@@ -8,7 +8,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { AppText, Icon } from '@/components/ui';
 import { Spacing } from '@/constants/Layout';
-import { usePhotoUri } from '@/hooks/diary/usePhotos';
+import { usePhotoSource } from '@/hooks/diary/usePhotoSource';
 import type { Photo } from '@/lib/domain/diary/records';
 import { useZoomGesture, type PageSize } from './useZoomGesture';
 
@@ -22,12 +22,11 @@ interface ZoomablePhotoProps {
 
 export function ZoomablePhoto({ photo, index, size, isZoomed, onZoomChange }: ZoomablePhotoProps) {
   const { t } = useTranslation();
-  const { data: uri, isError } = usePhotoUri(photo.fileName, 'full');
-  const [hasLoadFailed, setHasLoadFailed] = useState(false);
+  const { uri, isUnreadable, handleLoadError } = usePhotoSource(photo.fileName, 'full');
   const [aspectRatio, setAspectRatio] = useState(1);
   const { gesture, zoomStyle } = useZoomGesture({ size, aspectRatio, isZoomed, onZoomChange });
 
-  if (isError || hasLoadFailed) {
+  if (isUnreadable) {
     return (
       <View style={[styles.failure, size]}>
         <Icon icon={ImageOff} size="bar" color="faded" />
@@ -49,7 +48,7 @@ export function ZoomablePhoto({ photo, index, size, isZoomed, onZoomChange }: Zo
             cachePolicy="none"
             allowDownscaling={false}
             onLoad={({ source }) => setAspectRatio(source.width / source.height)}
-            onError={() => setHasLoadFailed(true)}
+            onError={handleLoadError}
             style={StyleSheet.absoluteFill}
           />
         </Animated.View>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { formatDayCounts, PhotoThumbnail } from '@/components/diary';
 import { AppText } from '@/components/ui';
-import { Sizes, Spacing } from '@/constants/Layout';
+import { Sizes } from '@/constants/Layout';
 import { useDayPreview } from '@/hooks/diary/useRecords';
 import type { DayKey, DayRange } from '@/lib/domain/days';
 import { DatedRow } from './DatedRow';
@@ -18,21 +18,22 @@ export const DayPreviewRow = memo(function DayPreviewRow({ date, from, to }: Day
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
   const { data: preview, isError } = useDayPreview(date, { from, to });
+  const text = preview?.text ?? '';
   const detail = isError ? t('records.previewFailed') : preview && formatDayCounts(preview, t);
   // The same height with and without content, so that the list never jumps when content arrives.
   const minHeight = Sizes.photo * Math.max(1, fontScale);
 
   return (
-    <DatedRow date={date} nameParts={[preview?.text, detail]}>
+    <DatedRow date={date} nameParts={[text, detail]}>
       <View style={[styles.text, { minHeight }]}>
-        {preview && preview.text !== '' && (
-          <AppText variant="excerpt" numberOfLines={2}>
-            {preview.text}
+        <AppText variant="excerpt" color={text ? 'ink' : 'faded'} numberOfLines={2}>
+          {text || detail}
+        </AppText>
+        {text !== '' && (
+          <AppText variant="hint" color="faded" numberOfLines={1}>
+            {detail}
           </AppText>
         )}
-        <AppText variant="hint" color="faded" numberOfLines={preview ? 1 : 3}>
-          {detail}
-        </AppText>
       </View>
       {preview?.coverPhoto && <PhotoThumbnail photo={preview.coverPhoto} />}
     </DatedRow>
@@ -40,5 +41,6 @@ export const DayPreviewRow = memo(function DayPreviewRow({ date, from, to }: Day
 });
 
 const styles = StyleSheet.create({
-  text: { flex: 1, gap: Spacing.xs },
+  // Raised so that the first line shares the baseline of the day's number.
+  text: { flex: 1, justifyContent: 'space-between', top: -3 },
 });

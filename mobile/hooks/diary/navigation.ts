@@ -5,5 +5,5 @@ import type { DayKey } from '@/lib/domain/days';
 
 export function openDay(date: DayKey): void {
   Keyboard.dismiss();
-  router.navigate({ pathname: '/day/[date]', params: { date } });
+  router.navigate(`/day/${date}`);
 }

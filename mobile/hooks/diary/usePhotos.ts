@@ -6,29 +6,12 @@ import { useServices } from '@/contexts/ServicesContext';
 import type { DayKey } from '@/lib/domain/days';
 import type { Photo } from '@/lib/domain/diary/records';
 
-export type PhotoResolution = 'thumbnail' | 'full';
-
-const meta = { topics: ['photos'] } as const;
-
 export function useDayPhotos(date: DayKey) {
   const { photos } = useServices().diary;
   return useQuery({
     queryKey: ['photos', 'day', date],
     queryFn: () => photos.listPhotos({ from: date, to: date }),
-    meta,
-  });
-}
-
-export function usePhotoUri(fileName: string, resolution: PhotoResolution) {
-  const { photos } = useServices().diary;
-  return useQuery({
-    queryKey: ['photos', resolution, fileName],
-    // The signal aborts when a row scrolls away, which drops its thumbnail from the queue.
-    queryFn: ({ signal }) =>
-      resolution === 'full'
-        ? photos.resolvePhotoUri(fileName)
-        : photos.resolveThumbnailUri(fileName, signal),
-    meta,
+    meta: { topics: ['photos'] },
   });
 }
 

@@ -2,7 +2,7 @@
 export const records = {
   retrospective: 'Monthly retrospective',
   chooseMonth: 'Look back on a month',
-  previewFailed: 'This day couldn’t be read just now. Nothing was lost. Tap to open it.',
+  previewFailed: 'No preview just now. Nothing was lost. Tap to open.',
   empty: {
     title: 'No days to look back on yet',
     body: 'Each day with a line, a photo or a memo gathers here, newest first.',

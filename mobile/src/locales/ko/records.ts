@@ -5,7 +5,7 @@ import type { Translation } from '@/locales/translation';
 export const records: Translation<typeof english> = {
   retrospective: '월간 회고',
   chooseMonth: '돌아볼 달 고르기',
-  previewFailed: '이날을 불러오지 못했어요. 사라진 기록은 없어요. 눌러서 열어 보세요.',
+  previewFailed: '미리 볼 수 없지만 기록은 그대로예요. 눌러서 열어 보세요.',
   empty: {
     title: '아직 돌아볼 날이 없어요',
     body: '한 줄, 사진, 메모를 남긴 날이 최근 순으로 여기에 모여요.',

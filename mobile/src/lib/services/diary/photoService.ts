@@ -52,12 +52,12 @@ export function createPhotoService(
 
   /** The row goes first, so that an interruption never leaves a row without its file. */
   async function deletePhoto({ id, fileName }: Photo): Promise<void> {
-    const { photoPath, thumbnailPath } = await database.write(['photos'], async (session) => {
+    const { photoPath } = await database.write(['photos'], async (session) => {
       await photoStore.deletePhoto(session, id);
       return getPhotoPaths(session, fileName);
     });
     await files.remove(photoPath);
-    await thumbnails.removePath(thumbnailPath);
+    await thumbnails.discardThumbnail(fileName);
   }
 
   async function resolvePhotoUri(fileName: string): Promise<string> {
@@ -71,6 +71,7 @@ export function createPhotoService(
     deletePhoto,
     resolvePhotoUri,
     resolveThumbnailUri: thumbnails.resolveUri,
+    discardThumbnail: thumbnails.discardThumbnail,
     listPhotos: (range: DayRange) =>
       database.read((session) => photoStore.listPhotos(session, range)),
   };

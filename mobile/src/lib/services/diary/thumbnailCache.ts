@@ -54,16 +54,21 @@ export function createThumbnailCache({ database, platform }: ServiceContext) {
     const currentDirectory = getThumbnailDirectory(await database.read(getPhotoDirectory));
     for (const name of directoryNames) {
       const directory: FilePath = `${THUMBNAIL_ROOT}/${name}`;
-      if (directory !== currentDirectory) await removePath(directory);
+      if (directory !== currentDirectory) await queue.runExclusive(() => files.remove(directory));
     }
   }
 
-  /** Queued, so that an encode in progress cannot write the file again afterwards. */
-  function removePath(path: FilePath): Promise<void> {
-    return queue.runExclusive(() => files.remove(path));
+  /** Queued, so that an encode in progress cannot write the file again. A failure is only logged. */
+  async function discardThumbnail(fileName: string): Promise<void> {
+    try {
+      const { thumbnailPath } = await database.read((session) => getPhotoPaths(session, fileName));
+      await queue.runExclusive(() => files.remove(thumbnailPath));
+    } catch (error) {
+      logger.logError('discard thumbnail', error);
+    }
   }
 
-  return { resolveUri, removePath, removeStaleDirectories };
+  return { resolveUri, discardThumbnail, removeStaleDirectories };
 }
 
 export type ThumbnailCache = ReturnType<typeof createThumbnailCache>;
