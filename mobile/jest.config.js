@@ -9,6 +9,7 @@ const NATIVE_PACKAGES = [
   '@expo',
   '@shopify/flash-list',
   'lucide-react-native',
+  'pretendard',
   'standard-navigation',
 ];
 const NATIVE_TEST_PATTERNS = ['\\.spec\\.tsx$', '/src/lib/platform/.*\\.spec\\.ts$'];
