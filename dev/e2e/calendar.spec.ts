@@ -1,18 +1,8 @@
 import { expect, test } from './support/fixtures';
+import { dragFingers } from './support/touch';
 
 function getMonthTitle(phone) {
   return phone.getButton(/Go to another month$/);
-}
-
-async function swipeHorizontally(phone, fromX, toX) {
-  const touchscreen = await phone.page.context().newCDPSession(phone.page);
-  const sendTouch = (type, touchPoints) =>
-    touchscreen.send('Input.dispatchTouchEvent', { type, touchPoints });
-  await sendTouch('touchStart', [{ x: fromX, y: 420 }]);
-  for (const fraction of [0.2, 0.4, 0.6, 0.8, 1]) {
-    await sendTouch('touchMove', [{ x: fromX + (toX - fromX) * fraction, y: 420 }]);
-  }
-  await sendTouch('touchEnd', []);
 }
 
 test('acceptance check 4: Calendar and widget show the entry (calendar)', async ({ phone }) => {
@@ -64,7 +54,7 @@ test('a swipe to the left turns to the next month', async ({ phone }) => {
   await phone.openTab('calendar');
   await getMonthTitle(phone).waitFor();
 
-  await swipeHorizontally(phone, 320, 80);
+  await dragFingers(phone, [320, 80]);
 
   await expect(getMonthTitle(phone)).toHaveAccessibleName(/^February 2027/);
 });

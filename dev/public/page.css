@@ -16,6 +16,11 @@ body {
 * {
   scrollbar-width: none;
 }
+/* A covered screen keeps its layout on the phone. Without it, a list measures every row as empty. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
 /* A multiline input grows with its text on the phone. */
 textarea {
   field-sizing: content;

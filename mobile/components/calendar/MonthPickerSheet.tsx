@@ -20,7 +20,7 @@ const MONTHS_PER_YEAR = 12;
 interface MonthPickerSheetProps {
   title: string;
   selectedMonth: MonthKey;
-  /** Later months are not offered. */
+  /** Later months are disabled. */
   lastMonth?: MonthKey;
   onSelect: (month: MonthKey) => void;
   onClose: () => void;
@@ -58,24 +58,25 @@ export function MonthPickerSheet({
       <View style={styles.months}>
         {months.map((month) => (
           <View key={month} style={styles.slot}>
-            {month <= lastMonth && (
-              <Touchable
-                role="radio"
-                aria-checked={month === selectedMonth}
-                aria-label={formatDate(month, 'yearMonth')}
-                onPress={() => selectMonth(month)}
-                style={[
-                  styles.month,
-                  { borderColor: colors.rule },
-                  month === selectedMonth && {
-                    backgroundColor: colors.wash,
-                    borderColor: colors.ink,
-                  },
-                ]}
-              >
-                <AppText variant="entry">{formatDate(month, 'monthShort')}</AppText>
-              </Touchable>
-            )}
+            <Touchable
+              role="radio"
+              aria-checked={month === selectedMonth}
+              aria-label={formatDate(month, 'yearMonth')}
+              disabled={month > lastMonth}
+              onPress={() => selectMonth(month)}
+              style={[
+                styles.month,
+                { borderColor: colors.rule },
+                month === selectedMonth && {
+                  backgroundColor: colors.wash,
+                  borderColor: colors.ink,
+                },
+              ]}
+            >
+              <AppText variant="entry" color={month > lastMonth ? 'rule' : 'ink'}>
+                {formatDate(month, 'monthShort')}
+              </AppText>
+            </Touchable>
           </View>
         ))}
       </View>
