@@ -34,8 +34,8 @@ export async function setModelAnswer(phone: TestPhone, answer: string): Promise<
   phone.platform.summarizers.claude.setAnswer(answer);
 }
 
-export async function generateAndSave(
-  service: TextService<DiaryText>,
+export async function generateAndSave<Text extends DiaryText>(
+  service: TextService<Text>,
   period: string,
 ): Promise<void> {
   const { draft, failure } = await service.generateText(period);

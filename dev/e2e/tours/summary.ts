@@ -122,7 +122,7 @@ const tourRetrospective: Tour = async (phone, inspectScreen) => {
   await inspectScreen('prose');
 
   await phone.getButton(t('common.save')).click();
-  await page.getByText(t('retrospective.saved')).waitFor();
+  await page.getByText(t('summary.status.saved.template')).waitFor();
   await page.getByText(t('retrospective.saved')).waitFor({ state: 'hidden' });
   await scrollToHeading(phone, t('retrospective.busiestWeekday'));
   await inspectScreen('weekdays-and-highlights');

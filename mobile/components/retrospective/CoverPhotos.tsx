@@ -2,15 +2,15 @@
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { PhotoThumbnail } from '@/components/diary';
 import { AppText } from '@/components/ui';
-import { MAX_COMPACT_FONT_SCALE, Radii, Sizes, Spacing } from '@/constants/Layout';
+import { Radii, Sizes, Spacing } from '@/constants/Layout';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useFormatDate } from '@/hooks/useFormatDate';
 import type { Photo } from '@/lib/domain/diary/records';
 import { selectPhotos } from '@/lib/domain/retrospective/highlights';
 
-const LEFT: ViewStyle = { width: '32%', transform: [{ translateY: 8 }, { rotate: '-6deg' }] };
-const MIDDLE: ViewStyle = { width: '42%', zIndex: 1, transform: [{ rotate: '1deg' }] };
-const RIGHT: ViewStyle = { width: '32%', transform: [{ translateY: 10 }, { rotate: '7deg' }] };
+const LEFT: ViewStyle = { width: '31%', transform: [{ translateY: 8 }, { rotate: '-6deg' }] };
+const MIDDLE: ViewStyle = { width: '40%', zIndex: 1, transform: [{ rotate: '1deg' }] };
+const RIGHT: ViewStyle = { width: '31%', transform: [{ translateY: 10 }, { rotate: '7deg' }] };
 /** For one, two and three photos. */
 const LAYOUTS = [[MIDDLE], [LEFT, MIDDLE], [LEFT, MIDDLE, RIGHT]];
 
@@ -37,7 +37,7 @@ export function CoverPhotos({ photos }: { photos: Photo[] }) {
             variant="excerpt"
             color="faded"
             numberOfLines={1}
-            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            allowFontScaling={false}
             style={styles.date}
           >
             {formatDate(photo.date, 'monthDayShort')}
@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
     paddingBottom: Spacing.sm,
   },
   print: {
-    marginHorizontal: -Spacing.sm,
+    marginHorizontal: -Spacing.xs,
     padding: 6,
     paddingBottom: 0,
     borderRadius: Radii.mark,

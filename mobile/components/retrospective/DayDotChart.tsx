@@ -10,7 +10,7 @@ import { splitDayKey, toMonthKey, type DayKey } from '@/lib/domain/days';
 import { groupByDate, listMonthWeeks } from '@/lib/domain/monthGrid';
 import type { MonthProps } from './monthProps';
 
-const MAX_DOT_SIZE = 38;
+const MAX_DOT_SIZE = 36;
 const MIN_DOT_SIZE = 18;
 const LEGEND_DOT_SIZE = 14;
 const PHOTO_MARK_SIZE = { width: 6, height: 10 };

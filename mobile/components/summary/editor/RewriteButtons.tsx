@@ -3,8 +3,10 @@ import PenLine from 'lucide-react-native/icons/pen-line';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { QuestionDialog } from '@/components/feedback';
-import { Button, ButtonRow } from '@/components/ui';
+import { Button } from '@/components/ui';
+import { Spacing } from '@/constants/Layout';
 import type { TextEditor } from '@/hooks/summary/useTextEditor';
 
 export function RewriteButtons({ editor }: { editor: TextEditor }) {
@@ -20,13 +22,14 @@ export function RewriteButtons({ editor }: { editor: TextEditor }) {
   if (editor.typedText !== null) return null;
   return (
     <>
-      <ButtonRow>
+      <View style={styles.row}>
         <Button
           variant="secondary"
           icon={RefreshCw}
           label={t('summary.regenerate')}
           isBusy={isWaitingForModel}
           onPress={shownText.editedByUser ? () => setIsConfirming(true) : regenerateText}
+          style={styles.button}
         />
         <Button
           variant="secondary"
@@ -34,8 +37,9 @@ export function RewriteButtons({ editor }: { editor: TextEditor }) {
           label={t('common.edit')}
           isDisabled={isWaitingForModel}
           onPress={() => editor.changeTypedText(shownText.text)}
+          style={styles.button}
         />
-      </ButtonRow>
+      </View>
       {isConfirming && (
         <QuestionDialog
           title={t('summary.replace.title')}
@@ -50,3 +54,9 @@ export function RewriteButtons({ editor }: { editor: TextEditor }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Wraps, because with large text "Regenerate" is wider than half of a narrow screen.
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: Spacing.sm },
+  button: { flexGrow: 1, minWidth: '48.5%', paddingHorizontal: Spacing.sm },
+});

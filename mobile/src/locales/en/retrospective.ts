@@ -43,7 +43,7 @@ export const retrospective = {
   saved: 'Retrospective saved.',
   delete: 'Delete retrospective',
   noRecords:
-    'Entries and photos from this month will gather here. You can also write a few words of your own.',
+    'This month’s entries and photos gather here.\nYou can also write a few words yourself.',
   future: {
     title: 'This month hasn’t come yet',
     body: 'A retrospective looks back. Come back once the month has begun.',

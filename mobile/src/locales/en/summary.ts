@@ -52,8 +52,7 @@ export const summary = {
   },
   sourceChange: {
     added: 'More was done or kept after this was written.',
-    retracted:
-      'An entry or photo has changed since you wrote this. Your words are as you left them.',
+    retracted: 'An entry or photo has changed since this was written. The text is as you left it.',
   },
   replace: {
     title: 'Replace your own words?',

@@ -52,7 +52,7 @@ export const summary: Translation<typeof english> = {
   },
   sourceChange: {
     added: '이 글을 쓴 뒤에 마친 일이나 사진이 늘었어요.',
-    retracted: '이 글을 쓴 뒤에 일정이나 사진이 바뀌었어요. 직접 쓴 글은 그대로 두었어요.',
+    retracted: '이 글을 쓴 뒤에 일정이나 사진이 바뀌었어요. 글은 그대로 두었어요.',
   },
   replace: {
     title: '직접 고친 글을 바꿀까요?',

@@ -2,7 +2,7 @@
 import { DAYS_PER_WEEK, getWeekday } from '@/lib/domain/days';
 import type { MonthStats } from '@/lib/domain/diary/records';
 import type { Entry } from '@/lib/domain/entries';
-import type { PeriodRecords, SourceChange } from '@/lib/domain/summary/diaryText';
+import type { PeriodRecords } from '@/lib/domain/summary/diaryText';
 
 /** Indexed by `getWeekday`. */
 export function countByWeekday(entries: readonly Entry[]): number[] {
@@ -27,10 +27,4 @@ export function computeMonthStats({ entries, doneEntries, photos }: PeriodRecord
     photos: photos.length,
     busiestWeekday: listBusiestWeekdays(entries)[0] ?? null,
   };
-}
-
-export function compareMonthStats(usedStats: MonthStats, currentStats: MonthStats): SourceChange {
-  const differences = [currentStats.done - usedStats.done, currentStats.photos - usedStats.photos];
-  if (differences.some((difference) => difference < 0)) return 'retracted';
-  return differences.some((difference) => difference > 0) ? 'added' : 'none';
 }

@@ -5,14 +5,17 @@ import { summaryTextStore, type StoredSummary } from '@/lib/db/summaryStore';
 import type { TextStore } from '@/lib/db/textStore';
 import { getMonthRange, type DayRange } from '@/lib/domain/days';
 import type { Language } from '@/lib/domain/language';
-import { compareMonthStats, computeMonthStats } from '@/lib/domain/retrospective/monthStats';
+import { computeMonthStats } from '@/lib/domain/retrospective/monthStats';
 import {
-  compareSources,
   hashSources,
   type DiaryText,
   type PeriodRecords,
   type SourceChange,
 } from '@/lib/domain/summary/diaryText';
+import {
+  compareImportedRetrospective,
+  compareImportedSummary,
+} from '@/lib/domain/summary/importedText';
 import { buildDayPrompt, buildMonthPrompt, type Prompt } from '@/lib/domain/summary/prompt';
 import type { ServiceContext } from '@/lib/services/context';
 import { buildDayTemplate, buildMonthTemplate } from './templates';
@@ -25,7 +28,7 @@ export interface TextKind<Text extends DiaryText> {
   buildTemplate(period: string, records: PeriodRecords): Text;
   buildPrompt(records: PeriodRecords, language: Language): Prompt;
   /** Compares by the fields that a backup holds, for a text with no `sourceHashes`. */
-  compareImported(text: Text, template: Text): SourceChange;
+  compareImported(text: Text, records: PeriodRecords): SourceChange;
 }
 
 function buildTemplateFields(text: string, records: PeriodRecords, createdAt: number): DiaryText {
@@ -45,11 +48,7 @@ export function createDayKind({ i18n, platform }: ServiceContext): TextKind<Stor
       usedPhotoIds: records.photos.map((photo) => photo.id),
     }),
     buildPrompt: buildDayPrompt,
-    compareImported: (summary, template) =>
-      compareSources(
-        [...summary.usedEntryIds, ...summary.usedPhotoIds],
-        [...template.usedEntryIds, ...template.usedPhotoIds],
-      ),
+    compareImported: compareImportedSummary,
   };
 }
 
@@ -69,7 +68,6 @@ export function createMonthKind({ i18n, platform }: ServiceContext): TextKind<St
       stats: computeMonthStats(records),
     }),
     buildPrompt: buildMonthPrompt,
-    compareImported: (retrospective, template) =>
-      compareMonthStats(retrospective.stats, template.stats),
+    compareImported: compareImportedRetrospective,
   };
 }

@@ -31,13 +31,13 @@ export async function readTextPage<Text extends DiaryText>(
   return { period, records, saved, template: kind.buildTemplate(period, records) };
 }
 
-/** How the sources of `template` differ from those that `text` was written from. */
+/** How the page's sources differ from those that `text` was written from. */
 export function getSourceChange<Text extends DiaryText>(
   kind: TextKind<Text>,
   text: Text,
-  template: Text,
+  { records, template }: TextPage<Text>,
 ): SourceChange {
   return text.sourceHashes && template.sourceHashes
     ? compareSources(text.sourceHashes, template.sourceHashes)
-    : kind.compareImported(text, template);
+    : kind.compareImported(text, records);
 }

@@ -120,16 +120,20 @@ describe.each([
     await expectCurrentTemplate();
   });
 
-  test('is corrected after an import, which brings no source hashes', async () => {
-    const { template } = await readSettledPage();
-    const importedText = { ...template, text: MODEL_TEXT, source: 'ai', sourceHashes: null };
-    await phone.services.context.database.write(['entries'], (session) =>
-      importTexts(session, [importedText]),
-    );
-    await expectSavedText(MODEL_TEXT, 'none');
-    await editEntry({ done: false });
-    await expectCurrentTemplate();
-  });
+  test.each([{ done: false }, { text: 'Gym' }])(
+    'is corrected for the change %j after an import, which brings no source hashes',
+    async (change) => {
+      const { template } = await readSettledPage();
+      const importedText = { ...template, text: MODEL_TEXT, source: 'ai', sourceHashes: null };
+      await phone.services.context.database.write(['entries'], (session) =>
+        importTexts(session, [importedText]),
+      );
+      await expectSavedText(MODEL_TEXT, 'none');
+      phone.platform.clock.advanceBy(1000);
+      await editEntry(change);
+      await expectCurrentTemplate();
+    },
+  );
 
   test('equals the current template after any sequence of changes', async () => {
     await generateAndSave(getService(), period);

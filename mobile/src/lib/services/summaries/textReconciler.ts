@@ -16,13 +16,14 @@ export function createTextReconciler<Text extends DiaryText>(
   const replacedModelTexts = new Map<string, Text>();
 
   async function reviewText(session: Session, period: string): Promise<void> {
-    const { saved, template } = await readTextPage(session, kind, period);
+    const page = await readTextPage(session, kind, period);
+    const { saved, template } = page;
     if (!saved) return;
     if (saved.source === 'ai') replacedModelTexts.set(period, saved);
     // A replacement inherits `createdAt`; a text that the owner has saved since has its own.
     const modelText = replacedModelTexts.get(period);
     const original = modelText?.createdAt === saved.createdAt ? modelText : saved;
-    const text = shouldKeepText(original, getSourceChange(kind, original, template))
+    const text = shouldKeepText(original, getSourceChange(kind, original, page))
       ? original
       : { ...template, createdAt: saved.createdAt };
     if (text === original) replacedModelTexts.delete(period);

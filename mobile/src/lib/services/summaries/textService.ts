@@ -34,8 +34,8 @@ export function createTextService<Text extends DiaryText>(
   }
 
   /** Returns `draft` while it is true, and otherwise the page's template. */
-  function refreshDraft(draft: Text, { template }: TextPage<Text>): Text {
-    return shouldKeepText(draft, getSourceChange(kind, draft, template)) ? draft : template;
+  function refreshDraft(draft: Text, page: TextPage<Text>): Text {
+    return shouldKeepText(draft, getSourceChange(kind, draft, page)) ? draft : page.template;
   }
 
   async function requestModelText(
@@ -98,8 +98,7 @@ export function createTextService<Text extends DiaryText>(
     generateText,
     saveDraft,
     saveEdit,
-    getSourceChange: (text: Text, { template }: TextPage<Text>) =>
-      getSourceChange(kind, text, template),
+    getSourceChange: (text: Text, page: TextPage<Text>) => getSourceChange(kind, text, page),
     deleteText: (period: string) =>
       database.write([kind.topic], (session) => kind.store.deleteText(session, period)),
   };
