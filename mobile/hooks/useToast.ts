@@ -11,10 +11,12 @@ export interface ToastAction {
   onPress: () => void;
 }
 
-const MESSAGE_DURATION_MS = 4000;
+const MIN_READING_TIME_MS = 4000;
+const READING_MS_PER_CHARACTER = 70;
 
 function showToast(message: string, action?: ToastAction): void {
-  const visibilityTime = action ? UNDO_WINDOW_MS : MESSAGE_DURATION_MS;
+  const readingTimeMs = Math.max(MIN_READING_TIME_MS, message.length * READING_MS_PER_CHARACTER);
+  const visibilityTime = action ? UNDO_WINDOW_MS : readingTimeMs;
   Toast.show({ type: 'message', text1: message, props: { action }, visibilityTime });
   AccessibilityInfo.announceForAccessibility(message);
 }
