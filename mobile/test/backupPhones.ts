@@ -1,6 +1,6 @@
 /** Whole diaries on test phones, and the steps of an export and an import. */
 import { existsSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
-import { basename, join, relative } from 'node:path';
+import { join, relative } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { DATABASE_TOPICS } from '@/lib/db/changes';
 import { getPhotoDirectory } from '@/lib/db/photoStore';
@@ -11,7 +11,9 @@ import type { JobOptions } from '@/lib/services/backup/job';
 import { buildEntry } from './builders';
 import type { TestPhone } from './testPhone';
 
-export interface DiaryWithFiles extends Diary {
+export type RunningPhone = Pick<TestPhone, 'directory' | 'platform' | 'services'>;
+
+interface DiaryWithFiles extends Diary {
   /** Content by file name. A photo whose file is missing has no key. */
   files: Record<string, Buffer>;
 }
@@ -93,11 +95,11 @@ export function buildDiary(marker: string): DiaryWithFiles {
   };
 }
 
-export async function getPhotoDirectoryPath(phone: TestPhone): Promise<string> {
+export async function getPhotoDirectoryPath(phone: RunningPhone): Promise<string> {
   return join(phone.directory, await phone.services.context.database.read(getPhotoDirectory));
 }
 
-export async function storeDiary(phone: TestPhone, diary: DiaryWithFiles): Promise<void> {
+export async function storeDiary(phone: RunningPhone, diary: DiaryWithFiles): Promise<void> {
   const directory = await getPhotoDirectoryPath(phone);
   mkdirSync(directory, { recursive: true });
   for (const [fileName, content] of Object.entries(diary.files)) {
@@ -108,7 +110,7 @@ export async function storeDiary(phone: TestPhone, diary: DiaryWithFiles): Promi
   );
 }
 
-export async function loadDiary(phone: TestPhone): Promise<DiaryWithFiles> {
+export async function loadDiary(phone: RunningPhone): Promise<DiaryWithFiles> {
   const diary = await phone.services.context.database.read(readDiary);
   const directory = await getPhotoDirectoryPath(phone);
   const files = diary.photos
@@ -118,7 +120,7 @@ export async function loadDiary(phone: TestPhone): Promise<DiaryWithFiles> {
 }
 
 /** The relative path of every file on `phone`, the database included. */
-export function listStoredFiles({ directory }: TestPhone): string[] {
+export function listStoredFiles({ directory }: RunningPhone): string[] {
   return readdirSync(directory, { recursive: true, withFileTypes: true })
     .filter((entry) => entry.isFile())
     .map((entry) => relative(directory, join(entry.parentPath, entry.name)))
@@ -126,27 +128,28 @@ export function listStoredFiles({ directory }: TestPhone): string[] {
 }
 
 /** Returns the absolute path of the zip, which the next export or launch removes. */
-export async function exportZip(phone: TestPhone): Promise<string> {
+export async function exportZip(phone: RunningPhone): Promise<string> {
   const exported = await phone.services.backup.exportBackup();
   if (!exported) throw new Error('The export was cancelled');
   return join(phone.directory, exported.path);
 }
 
-export function stageZip(phone: TestPhone, zipPath: string, options?: JobOptions) {
+export function stageZip(phone: RunningPhone, zipPath: string, options?: JobOptions) {
   const pickedFile: PickedFile = {
-    name: basename(zipPath),
     copyTo: (destination) =>
       phone.platform.files.copyFile(pathToFileURL(zipPath).href, destination),
   };
   return phone.services.backup.stageImport(pickedFile, options);
 }
 
-export async function importZip(phone: TestPhone, zipPath: string): Promise<void> {
+export async function importZip(phone: RunningPhone, zipPath: string): Promise<void> {
   await stageZip(phone, zipPath);
   await phone.services.backup.commitImport();
 }
 
-export async function waitUntilIdle({ services }: TestPhone): Promise<void> {
-  const { alarms, backup, rooms, widgets } = services;
-  for (const service of [backup, alarms, rooms, widgets]) await service.waitUntilIdle();
+export async function waitUntilIdle({ services }: RunningPhone): Promise<void> {
+  const { alarms, backup, diary, rooms, summaries, widgets } = services;
+  for (const service of [backup, diary, summaries, alarms, rooms, widgets]) {
+    await service.waitUntilIdle();
+  }
 }

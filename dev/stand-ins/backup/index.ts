@@ -17,7 +17,6 @@ export function createBackupStandIns(): BackupPorts {
       const file = await chooseZip();
       if (!file) return null;
       return {
-        name: file.name,
         copyTo: (destination) => fileStoreStandIn.copyFile(URL.createObjectURL(file), destination),
       };
     },

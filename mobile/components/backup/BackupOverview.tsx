@@ -4,7 +4,7 @@ import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { PrivacyNote, QueryFallback } from '@/components/feedback';
-import { AppText, Button, Card, Screen, SectionLabel, TopBar } from '@/components/ui';
+import { AppText, Button, Card, Screen, TopBar } from '@/components/ui';
 import { Spacing } from '@/constants/Layout';
 import { useRecordCounts } from '@/hooks/backup/useRecordCounts';
 import { RecordCountList } from './RecordCounts';
@@ -44,9 +44,8 @@ export function BackupOverview({ isPicking, onExport, onRestore }: BackupOvervie
           {t('backup.overview.onlyCopy')}
         </AppText>
       </Card>
-      <SectionLabel>{t('backup.overview.contents')}</SectionLabel>
       {countsQuery.data ? (
-        <RecordCountList counts={countsQuery.data} />
+        <RecordCountList label={t('backup.overview.contents')} counts={countsQuery.data} />
       ) : (
         <QueryFallback query={countsQuery} />
       )}
@@ -56,5 +55,5 @@ export function BackupOverview({ isPicking, onExport, onRestore }: BackupOvervie
 }
 
 const styles = StyleSheet.create({
-  card: { gap: Spacing.xs, marginTop: Spacing.md },
+  card: { gap: Spacing.xs, marginVertical: Spacing.md },
 });

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Dialog, Notice } from '@/components/feedback';
 import { FieldError } from '@/components/form';
-import { Button } from '@/components/ui';
+import { Button, ButtonRow } from '@/components/ui';
 import { Spacing } from '@/constants/Layout';
 import { useDeleteAll } from '@/hooks/backup/useDeleteAll';
 import { RELAY_RETENTION_DAYS } from '@/lib/domain/rooms/room';
@@ -44,19 +44,21 @@ export function DeleteAllDialog({ onClose }: { onClose: () => void }) {
       >
         {failureMessage}
         <Button
-          label={t('backup.deleteAll.unreached.retry')}
-          isBusy={deleteAll.isPending}
-          isDisabled={deleteAnyway.isPending}
-          onPress={() => deleteAll.mutate()}
-        />
-        <Button
           variant="danger"
           label={t('backup.deleteAll.unreached.confirm')}
           isBusy={deleteAnyway.isPending}
           isDisabled={deleteAll.isPending}
           onPress={() => deleteAnyway.mutate()}
         />
-        {cancelButton}
+        <ButtonRow>
+          {cancelButton}
+          <Button
+            label={t('backup.deleteAll.unreached.retry')}
+            isBusy={deleteAll.isPending}
+            isDisabled={deleteAnyway.isPending}
+            onPress={() => deleteAll.mutate()}
+          />
+        </ButtonRow>
       </Dialog>
     );
   }

@@ -1,10 +1,11 @@
 /** An export, from its progress to the finished file. */
 import FileArchive from 'lucide-react-native/icons/file-archive';
 import ImageOff from 'lucide-react-native/icons/image-off';
+import LockOpen from 'lucide-react-native/icons/lock-open';
 import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Notice, PrivacyNote } from '@/components/feedback';
+import { Notice } from '@/components/feedback';
 import { AppText, Button, Card, Icon } from '@/components/ui';
 import { Spacing } from '@/constants/Layout';
 import type { BackupExport } from '@/hooks/backup/useBackupExport';
@@ -13,6 +14,7 @@ import { BackupStep } from './BackupStep';
 import { describeProblem, formatByteCount } from './backupTexts';
 import { FailureStep } from './FailureStep';
 import { ProgressStep } from './ProgressStep';
+import { RecordCountList } from './RecordCounts';
 
 export function ExportFlow({ job, share, startExport }: BackupExport) {
   const { t } = useTranslation();
@@ -70,18 +72,17 @@ export function ExportFlow({ job, share, startExport }: BackupExport) {
           message={t('backup.export.missingPhotos', { count: exported.missingPhotoCount })}
         />
       )}
-      <View>
-        <Card style={styles.file}>
-          <Icon icon={FileArchive} size="bar" color="accent" />
-          <View style={styles.fileTexts}>
-            <AppText>{exported.fileName}</AppText>
-            <AppText variant="note" color="faded">
-              {formatByteCount(exported.byteCount)}
-            </AppText>
-          </View>
-        </Card>
-        <PrivacyNote>{t('backup.export.notEncrypted')}</PrivacyNote>
-      </View>
+      <Card style={styles.file}>
+        <Icon icon={FileArchive} size="bar" color="accent" />
+        <View style={styles.fileTexts}>
+          <AppText>{exported.fileName}</AppText>
+          <AppText variant="note" color="faded">
+            {formatByteCount(exported.byteCount)}
+          </AppText>
+        </View>
+      </Card>
+      <Notice icon={LockOpen} message={t('backup.export.notEncrypted')} />
+      <RecordCountList label={t('backup.export.contents')} counts={exported.counts} />
     </BackupStep>
   );
 }

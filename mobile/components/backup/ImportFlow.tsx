@@ -51,7 +51,7 @@ export function ImportFlow({ job, commit, pickFile, cancelImport }: BackupImport
       body={t('backup.import.doneBody')}
       footer={<Button label={t('backup.import.openToday')} onPress={resetNavigation} />}
     >
-      <RecordCountList counts={preview.backupCounts} />
+      <RecordCountList label={t('backup.import.contents')} counts={preview.backupCounts} />
       {preview.activeRoomCount > 0 && <Notice message={t('backup.import.roomsPaused')} />}
     </BackupStep>
   );

@@ -11,11 +11,14 @@ interface RecordCountComparisonProps {
   backupCounts: RecordCounts;
 }
 
-export function RecordCountList({ counts }: { counts: RecordCounts }) {
+export function RecordCountList({ label, counts }: { label: string; counts: RecordCounts }) {
   const { t } = useTranslation();
   const language = useLanguage();
   return (
     <View>
+      <AppText role="heading" variant="label" color="faded" style={styles.label}>
+        {label}
+      </AppText>
       <Rule />
       {RECORD_KINDS.map((kind) => (
         <RuledRow key={kind} accessible style={styles.row}>
@@ -72,8 +75,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'flex-end',
     justifyContent: 'flex-end',
-    paddingBottom: Spacing.sm,
+    paddingVertical: Spacing.sm,
   },
+  label: { paddingVertical: Spacing.sm },
   row: { minHeight: Sizes.touch, gap: 0 },
   kind: { flex: 1 },
   count: { width: '25%', textAlign: 'right' },

@@ -17,7 +17,7 @@ export function LicenseRow({ name, license, paragraphIndexes }: LicenseRowProps)
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <FormRow label={name} value={license} valueColor="faded" onPress={() => setIsOpen(true)} />
+      <FormRow label={name} hint={license} onPress={() => setIsOpen(true)} />
       {isOpen && (
         <Sheet title={name} onClose={() => setIsOpen(false)}>
           <Rule />

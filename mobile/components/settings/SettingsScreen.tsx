@@ -5,22 +5,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AiKeyRow } from '@/components/ai';
 import { BackupRow, DeleteAllRow } from '@/components/backup';
-import { ChoiceRow } from '@/components/form';
 import { HolidayCountryRow } from '@/components/holidays';
 import { PageTitle, PillButton, Rule, Screen, SectionLabel } from '@/components/ui';
 import { Spacing } from '@/constants/Layout';
 import { useSettings, useUpdateSettings } from '@/hooks/useSettings';
-import { formatClockTime, MINUTES_PER_DAY, MINUTES_PER_HOUR } from '@/lib/domain/days';
 import { PAPER_TONES, TYPEFACES } from '@/schemas/settings';
 import { SampleChoice } from './SampleChoice';
+import { SummaryTimeRow } from './SummaryTimeRow';
 import { ToneSample } from './ToneSample';
 import { TypefaceSample } from './TypefaceSample';
-
-/** Latest first, which puts the evening at the top of the sheet. */
-const HOUR_OPTIONS = Array.from({ length: MINUTES_PER_DAY / MINUTES_PER_HOUR }, (_, hour) => ({
-  value: hour,
-  label: formatClockTime(hour * MINUTES_PER_HOUR),
-})).reverse();
 
 export function SettingsScreen() {
   const { t } = useTranslation();
@@ -56,12 +49,7 @@ export function SettingsScreen() {
       />
       <View style={styles.rows}>
         <Rule />
-        <ChoiceRow
-          label={t('settings.summaryTime')}
-          options={HOUR_OPTIONS}
-          value={settings.summaryHour}
-          onChange={(summaryHour) => updateSettings({ summaryHour })}
-        />
+        <SummaryTimeRow />
         <HolidayCountryRow />
         <AiKeyRow />
       </View>

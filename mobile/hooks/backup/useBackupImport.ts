@@ -15,13 +15,16 @@ export function useBackupImport() {
   const commit = useMutation({ mutationFn: backup.commitImport });
   const pick = useMutation({
     mutationFn: backup.pickBackup,
+    onSuccess(file) {
+      if (file) job.start(file);
+    },
     onError: () => showToast(t('backup.import.pickerFailed')),
   });
 
   useEffect(() => () => void backup.discardImport(), [backup]);
 
-  function checkFile(file: PickedFile | null): void {
-    if (file) job.start(file);
+  function pickFile(): void {
+    if (!pick.isPending) pick.mutate();
   }
 
   function cancelImport(): void {
@@ -34,7 +37,7 @@ export function useBackupImport() {
     job,
     commit,
     isPicking: pick.isPending,
-    pickFile: () => pick.mutate(undefined, { onSuccess: checkFile }),
+    pickFile,
     cancelImport,
   };
 }

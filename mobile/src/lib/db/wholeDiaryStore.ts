@@ -23,8 +23,12 @@ export async function readDiary(session: Session): Promise<Diary> {
   };
 }
 
+/**
+ * Summaries and retrospectives are absent while entries and photos change, because a trigger would
+ * otherwise flag them to be rewritten.
+ */
 export async function replaceDiary(session: Session, diary: Diary): Promise<void> {
-  for (const table of [entryTable, photoTable, summaryTable, memoTable, retrospectiveTable]) {
+  for (const table of [summaryTable, retrospectiveTable, entryTable, photoTable, memoTable]) {
     await session.delete(table);
   }
   await insertEntries(session, diary.entries);

@@ -2,7 +2,6 @@
 import type { FilePath } from './storage';
 
 export interface PickedFile {
-  name: string;
   /** Puts a private, seekable copy at `destination`. Call it at most once. */
   copyTo(destination: FilePath): Promise<void>;
 }

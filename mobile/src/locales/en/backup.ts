@@ -35,6 +35,7 @@ export const backup = {
       '1 photo couldn’t be read on this phone, so its picture isn’t in the backup. Everything else is.',
     missingPhotos_other:
       '{{count, number}} photos couldn’t be read on this phone, so their pictures aren’t in the backup. Everything else is.',
+    contents: 'What is in it',
     shareAgain: 'Save or send again',
     shareFailed: 'The share sheet didn’t open, so the backup isn’t saved yet. Try again below.',
     failedTitle: 'The backup wasn’t made',
@@ -55,6 +56,7 @@ export const backup = {
     doneBody: 'Everything in the backup is now on this phone, with your settings.',
     roomsPaused:
       'Sharing is paused. To share again, open each room in View Together and confirm what it will send.',
+    contents: 'What was restored',
     openToday: 'Go to Today',
   },
   review: {

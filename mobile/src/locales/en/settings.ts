@@ -6,6 +6,7 @@ export const settings = {
   typefaces: { serifA: 'Gowun Batang', serifB: 'Nanum Myeongjo', sans: 'Pretendard' },
   typefaceSample: 'Quiet day',
   summaryTime: 'Summary time',
+  summaryTimeHint: 'From this time, Today shows the “Close the day” card.',
   yourData: 'Your data',
   about: {
     title: 'About',

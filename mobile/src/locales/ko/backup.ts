@@ -36,6 +36,7 @@ export const backup: Translation<typeof english> = {
     notEncrypted: '파일에는 암호가 없어요. 파일을 가진 사람은 누구나 기록을 읽을 수 있어요.',
     missingPhotos_other:
       '사진 {{count, number}}장은 이 휴대폰에서 읽을 수 없어 담지 못했어요. 나머지는 모두 담았어요.',
+    contents: '담긴 기록',
     shareAgain: '다시 저장하거나 보내기',
     shareFailed: '공유 창이 열리지 않아 아직 저장되지 않았어요. 아래에서 다시 시도해 주세요.',
     failedTitle: '백업을 만들지 못했어요',
@@ -56,6 +57,7 @@ export const backup: Translation<typeof english> = {
     doneBody: '백업에 담긴 기록과 설정을 이 휴대폰으로 모두 가져왔어요.',
     roomsPaused:
       '공유는 잠시 멈췄어요. 다시 공유하려면 함께 보기에서 방마다 보낼 내용을 확인해 주세요.',
+    contents: '가져온 기록',
     openToday: '오늘로 가기',
   },
   review: {

@@ -9,6 +9,7 @@ export const settings: Translation<typeof english> = {
   typefaces: { serifA: '고운바탕', serifB: '나눔명조', sans: '프리텐다드' },
   typefaceSample: '고요한 날',
   summaryTime: '하루 요약 시간',
+  summaryTimeHint: '이 시간부터 오늘 화면에 “하루 마무리” 카드가 보여요.',
   yourData: '내 데이터',
   about: {
     title: '앱 정보',

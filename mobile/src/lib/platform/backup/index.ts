@@ -33,7 +33,7 @@ export function createBackupPorts(): BackupPorts {
       const result = await getDocumentAsync({ type: PICKABLE_TYPES, copyToCacheDirectory: false });
       const asset = result.assets?.[0];
       if (!asset) return null;
-      return { name: asset.name, copyTo: (destination) => copyAsset(asset, destination) };
+      return { copyTo: (destination) => copyAsset(asset, destination) };
     },
 
     async shareZip(path) {

@@ -1,6 +1,7 @@
 /** Writes the diary to a zip in the cache, and hands that to the share sheet. */
 import { getPhotoDirectory } from '@/lib/db/photoStore';
 import { readDiary } from '@/lib/db/wholeDiaryStore';
+import { countRecords, type RecordCounts } from '@/lib/domain/backup/diary';
 import { DATA_FILE_NAME, getPhotoEntryName } from '@/lib/domain/backup/layout';
 import { toDayKey } from '@/lib/domain/days';
 import type { Photo } from '@/lib/domain/diary/records';
@@ -18,6 +19,7 @@ export interface ExportedBackup {
   fileName: string;
   byteCount: number;
   exportedAt: number;
+  counts: RecordCounts;
   missingPhotoCount: number;
 }
 
@@ -71,7 +73,8 @@ export function createExportService({ database, platform, settings }: ServiceCon
       return await withReader(files, path, async (zip) => {
         const { data } = await inspectBackup(zip, job.checkpoint);
         const missingPhotoCount = data.missingPhotoFiles.length;
-        return { path, fileName, byteCount: zip.size, exportedAt, missingPhotoCount };
+        const counts = countRecords(data.diary);
+        return { path, fileName, byteCount: zip.size, exportedAt, counts, missingPhotoCount };
       });
     } catch (error) {
       await discardDirectories(platform, [EXPORT_DIRECTORY]);

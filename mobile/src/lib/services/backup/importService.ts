@@ -30,7 +30,6 @@ import { extractEntry } from './zip/extract';
 const PICKED_ZIP_PATH = `${IMPORT_DIRECTORY}/picked.zip` as const;
 
 export interface ImportPreview {
-  fileName: string;
   exportedAt: number;
   backupCounts: RecordCounts;
   currentCounts: RecordCounts;
@@ -56,9 +55,8 @@ export function createImportService(context: ServiceContext) {
     return data;
   }
 
-  function buildPreview(fileName: string, data: BackupData): Promise<ImportPreview> {
+  function buildPreview(data: BackupData): Promise<ImportPreview> {
     return database.read(async (session) => ({
-      fileName,
       exportedAt: data.exportedAt,
       backupCounts: countRecords(data.diary),
       currentCounts: await countStoredRecords(session),
@@ -95,7 +93,7 @@ export function createImportService(context: ServiceContext) {
       const data = await withReader(files, PICKED_ZIP_PATH, (zip) =>
         extractBackup(zip, directoryName, job),
       );
-      const preview = await buildPreview(pickedFile.name, data);
+      const preview = await buildPreview(data);
       await job.checkpoint();
       staged = { data, directoryName };
       return preview;

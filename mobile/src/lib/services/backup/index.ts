@@ -26,9 +26,18 @@ export function createBackupServices(
   const exporter = createExportService(context);
   const importer = createImportService(context);
   const wiper = createWipeService(context);
+  let pendingCommit: Promise<void> | null = null;
 
   function enqueueJob<Result>(options: JobOptions, task: (job: Job) => Promise<Result>) {
     return queue.runExclusive(() => runJob(platform, options, task));
+  }
+
+  /** A second call joins the first. On its own it would report that the restore had failed. */
+  function commitImport(): Promise<void> {
+    pendingCommit ??= queue.runExclusive(importer.commitImport).finally(() => {
+      pendingCommit = null;
+    });
+    return pendingCommit;
   }
 
   /** Contacts no relay: a room that was not left keeps its blob until that expires. */
@@ -66,7 +75,7 @@ export function createBackupServices(
     /** Resolves to null when cancelled. Follow it with `commitImport` or `discardImport`. */
     stageImport: (pickedFile: PickedFile, options: JobOptions = {}) =>
       enqueueJob(options, (job) => importer.stageImport(pickedFile, job)),
-    commitImport: () => queue.runExclusive(importer.commitImport),
+    commitImport,
     discardImport: () => queue.runExclusive(importer.discardImport),
     deleteAllData,
     deleteLocalData,
