@@ -7,6 +7,7 @@ const DAY_PATH = '/day/2027-01-09';
 
 const getCaptionField = (phone) => phone.page.getByRole('textbox', { name: 'Caption' });
 const getImage = (phone, name) => phone.page.getByRole('img', { name });
+const getImageWidth = async (phone) => (await getImage(phone, 'Photo 1').boundingBox()).width;
 
 async function readStoredPhoto(phone) {
   await expect.poll(() => listPhotos(phone), { timeout: 60_000 }).toHaveLength(1);
@@ -155,8 +156,17 @@ test('a pinch enlarges the photo', async ({ phone }) => {
 
   await dragFingers(phone, [170, 40], [220, 350]);
 
-  const getWidth = async () => (await getImage(phone, 'Photo 1').boundingBox()).width;
-  await expect.poll(getWidth).toBeGreaterThan(600);
+  await expect.poll(() => getImageWidth(phone)).toBeGreaterThan(600);
+});
+
+test('a double tap enlarges the photo, and another fits it again', async ({ phone }) => {
+  await openViewer(phone, 1);
+
+  await phone.page.mouse.dblclick(120, 360);
+  await expect.poll(() => getImageWidth(phone)).toBe(975);
+
+  await phone.page.mouse.dblclick(120, 360);
+  await expect.poll(() => getImageWidth(phone)).toBe(390);
 });
 
 test('each caption stays with its own photo', async ({ phone }) => {

@@ -26,7 +26,7 @@ export function PhotoViewer({ photos, initialPhotoId }: PhotoViewerProps) {
   const saveCaption = useSaveCaption();
   const deletion = useDeletePhoto();
   const pagerRef = useRef<PhotoPagerHandle>(null);
-  const [isConfirming, setIsConfirming] = useState(false);
+  const [photoToDelete, setPhotoToDelete] = useState<Photo>();
   const [pagerIndex, setPagerIndex] = useState(() => {
     const initialIndex = photos.findIndex(({ id }) => id === initialPhotoId);
     return Math.max(0, initialIndex);
@@ -37,14 +37,14 @@ export function PhotoViewer({ photos, initialPhotoId }: PhotoViewerProps) {
   function askToDelete(): void {
     Keyboard.dismiss();
     deletion.reset();
-    setIsConfirming(true);
+    setPhotoToDelete(photo);
   }
 
   function deletePhoto(target: Photo): void {
-    const isOnlyPhoto = photos.length === 1;
+    const isOnlyPhoto = photos.every(({ id }) => id === target.id);
     deletion.mutate(target, {
       onSuccess() {
-        setIsConfirming(false);
+        setPhotoToDelete(undefined);
         if (isOnlyPhoto) goBack();
       },
     });
@@ -102,15 +102,15 @@ export function PhotoViewer({ photos, initialPhotoId }: PhotoViewerProps) {
         initialIndex={index}
         onIndexChange={setPagerIndex}
       />
-      {isConfirming && (
+      {photoToDelete && (
         <QuestionDialog
           title={t('diary.viewer.deleteTitle')}
           body={deletion.isError ? t('diary.viewer.deleteFailed') : t('diary.viewer.deleteBody')}
           confirmLabel={t('common.delete')}
           isDestructive
           isBusy={deletion.isPending}
-          onConfirm={() => deletePhoto(photo)}
-          onCancel={() => setIsConfirming(false)}
+          onConfirm={() => deletePhoto(photoToDelete)}
+          onCancel={() => setPhotoToDelete(undefined)}
         />
       )}
     </Screen>

@@ -1,10 +1,9 @@
 /** Pinch, double tap and pan for a photo that is fitted inside a page. */
 import { useEffect } from 'react';
-import { Keyboard } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { MOTION_DURATION_MS } from '@/constants/Layout';
+import { MOTION_DURATION_MS, Sizes } from '@/constants/Layout';
 
 const MAX_SCALE = 5;
 const DOUBLE_TAP_SCALE = 2.5;
@@ -76,6 +75,7 @@ export function useZoomGesture({ size, aspectRatio, isZoomed, onZoomChange }: Zo
 
   const doubleTap = Gesture.Tap()
     .numberOfTaps(2)
+    .maxDistance(Sizes.touch)
     .onStart(({ x, y }) => {
       scheduleOnRN(onZoomChange, !isZoomed);
       if (isZoomed) return;
@@ -83,18 +83,10 @@ export function useZoomGesture({ size, aspectRatio, isZoomed, onZoomChange }: Zo
       scale.set(withTiming(DOUBLE_TAP_SCALE, TIMING));
     });
 
-  const singleTap = Gesture.Tap()
-    .runOnJS(true)
-    .onStart(() => Keyboard.dismiss());
-
   const zoomStyle = useAnimatedStyle(() => {
     const { x, y } = clampOffset(offset.get());
     return { transform: [{ translateX: x }, { translateY: y }, { scale: scale.get() }] };
   });
 
-  const gesture = Gesture.Race(
-    Gesture.Simultaneous(pinch, pan),
-    Gesture.Exclusive(doubleTap, singleTap),
-  );
-  return { gesture, zoomStyle };
+  return { gesture: Gesture.Race(Gesture.Simultaneous(pinch, pan), doubleTap), zoomStyle };
 }
