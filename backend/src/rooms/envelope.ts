@@ -17,7 +17,7 @@ export type Envelope = {
   ciphertext: Buffer;
 };
 
-export function parseEnvelope(bytes: Buffer): Envelope {
+function parseEnvelope(bytes: Buffer): Envelope {
   if (!SIZES_KIB.includes(bytes.length / KIB)) {
     throw new BadRequestException(`The envelope size must be one of ${SIZES_KIB.join(', ')} KiB`);
   }
