@@ -32,7 +32,7 @@ const withOptionalCamera: ConfigPlugin = (config) =>
     return mod;
   });
 
-/** The QR scanner's ML Kit reports usage to Google through this service, or drops it without one. */
+/** The QR scanner's ML Kit uploads usage events through this service. Without it, they are dropped. */
 const withoutTelemetryBackend: ConfigPlugin = (config) =>
   withAndroidManifest(config, (mod) => {
     const application = AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults);

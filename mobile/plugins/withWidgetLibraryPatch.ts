@@ -90,6 +90,7 @@ const withoutImageProvider: ConfigPlugin = (config) =>
       'tools:node': 'remove',
     };
     const application = AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults);
+    // Expo's manifest type has no `provider`, and no other plugin adds one.
     Object.assign(application, { provider: [{ $: attributes }] });
     return mod;
   });

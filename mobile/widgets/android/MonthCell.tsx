@@ -81,7 +81,7 @@ function NumberRow({ hiddenCount, ...props }: MonthCellProps & { hiddenCount: nu
 function TitledCell(props: MonthCellProps) {
   const { cell, layout } = props;
   const { colors } = props.theme;
-  // An only line goes to the owner's entry rather than to the holiday.
+  // With a `lineCount` of 1, an entry takes precedence over the holiday.
   const showsHoliday = cell.holidayName !== '' && (layout.lineCount > 1 || cell.entryCount === 0);
   const entries = cell.entries.slice(0, showsHoliday ? layout.lineCount - 1 : layout.lineCount);
   return (

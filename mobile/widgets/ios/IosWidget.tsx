@@ -60,7 +60,7 @@ export function IosWidget(props: IosWidgetProps, environment: WidgetEnvironment)
   const isLarge = environment.widgetFamily === 'systemLarge';
   const isMedium = environment.widgetFamily === 'systemMedium';
   // A tinted home screen paints every opaque pixel in one colour, so fills must let text show.
-  const isTinted = environment.widgetRenderingMode !== 'fullColor';
+  const isTinted = environment.widgetRenderingMode === 'accented';
   const fullWidth = frame({ maxWidth: Infinity });
   const leadingFullWidth = frame({ maxWidth: Infinity, alignment: 'leading' });
   const labelFont = font({ textStyle: 'caption2', weight: 'medium' });
@@ -173,10 +173,10 @@ export function IosWidget(props: IosWidgetProps, environment: WidgetEnvironment)
     );
   }
 
-  function renderCellContent(cell: WidgetCell) {
+  function renderCellContent(cell: WidgetCell, isToday: boolean) {
     const entry = cell.entries[0];
     const color = entry && !entry.done ? colors.ink : colors.faded;
-    if (!isLarge) return renderCircle(color, 3, entry ? 1 : 0);
+    if (!isLarge) return renderCircle(color, 3, entry && !isToday ? 1 : 0);
     return renderText(entry ? entry.title : cell.holidayName, color, [
       cellFont,
       privacySensitive(),
@@ -194,7 +194,7 @@ export function IosWidget(props: IosWidgetProps, environment: WidgetEnvironment)
       >
         <VStack spacing={0} modifiers={[padding({ all: isLarge ? 1 : 0 }), cellFrame]}>
           {renderDayNumber(cell, cell.date === today)}
-          {renderCellContent(cell)}
+          {renderCellContent(cell, cell.date === today)}
         </VStack>
       </Link>
     );
