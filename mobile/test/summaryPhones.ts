@@ -39,6 +39,6 @@ export async function generateAndSave<Text extends DiaryText>(
   period: string,
 ): Promise<void> {
   const { draft, failure } = await service.generateText(period);
-  if (!draft) throw new Error(`generateText failed with reason ${failure.reason}`);
+  if (failure) throw new Error(`generateText failed with reason ${failure.reason}`);
   await service.saveDraft(period, draft);
 }

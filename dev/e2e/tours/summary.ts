@@ -52,6 +52,8 @@ const tourSummary: Tour = async (phone, inspectScreen) => {
 
   await phone.getButton(t('common.save')).click();
   await page.getByRole('checkbox', { name: texts.meeting }).click();
+  await page.getByRole('checkbox', { name: texts.meeting, checked: false }).waitFor();
+  await phone.getButton(t('summary.openSaved', { text: texts.edit })).waitFor();
   await inspectScreen('closed');
 
   await phone.getButton(t('summary.openSaved', { text: texts.edit })).click();

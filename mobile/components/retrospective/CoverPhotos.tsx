@@ -63,5 +63,5 @@ const styles = StyleSheet.create({
     borderWidth: Sizes.hairline,
   },
   photo: { aspectRatio: 5 / 6, borderRadius: Radii.lane },
-  date: { paddingVertical: Spacing.xs, fontSize: 13, textAlign: 'center' },
+  date: { paddingVertical: Spacing.xs, fontSize: 12, textAlign: 'center' },
 });
