@@ -132,6 +132,7 @@ test('no request or relay row holds a title, a name or the room key', async ({
 
   await steps.getConfirmButton(jun).click();
   await steps.goBack(mina);
+  for (const { page } of [mina, jun]) await page.getByRole('tab', { name: 'Plans by day' }).click();
   await expect(mina.page.getByText('반지 찾으러 가기')).toBeVisible();
   await expect(jun.page.getByText('Dermatologist')).toBeVisible();
   const rows = await readRelayRows(relay);

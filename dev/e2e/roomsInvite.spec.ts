@@ -103,10 +103,10 @@ test.describe('inviting', () => {
     });
   }
 
-  test('Copy code puts the code alone on the clipboard', async ({ phone }) => {
+  test('Copy puts the code alone on the clipboard', async ({ phone }) => {
     const { code } = await openInvite(phone);
 
-    await phone.getButton('Copy code').click();
+    await phone.getButton('Copy').click();
 
     await expect(phone.page.getByRole('status')).toContainText('Copied');
     expect(await phone.page.evaluate(() => navigator.clipboard.readText())).toBe(code);

@@ -1,5 +1,6 @@
 /** Share Preview, the usual busy hours, and the sharing notice beside an entry. */
-import { addDays } from '@/lib/domain/days';
+import { listDays } from '@/lib/domain/days';
+import { buildDraft } from '@/test/builders';
 import { decryptLastUpload, expect, test } from './support/relayFixtures';
 import * as steps from './support/roomSteps';
 
@@ -16,13 +17,16 @@ async function openDraftPreview(phone, fields) {
   await steps.submitNewRoom(phone, fields);
 }
 
-function buildManyEntries(length, buildText) {
-  return Array.from({ length }, (_, index) => ({
-    text: buildText(index),
-    date: addDays(TUESDAY, Math.floor(index / 20)),
-    startMin: (index % 20) * 60,
-    alarmOffsetMin: null,
-  }));
+/** One entry an hour from midnight, on each of 25 days from Tuesday. */
+async function addDailyEntries(phone, entriesPerDay, text) {
+  const [date, ...copyDates] = listDays(TUESDAY, 25);
+  for (let hour = 0; hour < entriesPerDay; hour += 1) {
+    const draft = buildDraft({ text, date, startMin: hour * 60, alarmOffsetMin: null });
+    await phone.page.evaluate((input) => window.galpi.services.entries.saveEntry(input), {
+      draft,
+      copyDates,
+    });
+  }
 }
 
 test.describe('Share Preview', () => {
@@ -120,10 +124,10 @@ test.describe('Share Preview', () => {
   });
 
   test('mounts a part of 500 rows, and reaches the last by scrolling', async ({ phone }) => {
-    await phone.addEntries(buildManyEntries(500, (index) => `Task ${index + 1}`));
+    await addDailyEntries(phone, 20, 'Task');
     await openDraftPreview(phone);
     await expect(steps.getConfirmButton(phone)).toHaveText('Share 500 busy times');
-    const lastRow = phone.page.getByRole('switch', { name: 'Task 500' });
+    const lastRow = phone.page.getByRole('switch', { name: 'Fri, Feb 5, 7–8 pm' });
 
     await expect(async () => {
       await getRows(phone)
@@ -139,7 +143,7 @@ test.describe('Share Preview', () => {
 
   test('a schedule that outgrows the envelope is reported in the room', async ({ phone }) => {
     await steps.arrangeRoom(phone, { kind: 'partner' });
-    await phone.addEntries(buildManyEntries(90, () => '가'.repeat(500)));
+    await addDailyEntries(phone, 4, '가'.repeat(500));
     await steps.openRoom(phone);
     await expect(phone.page.getByRole('alert')).toContainText('none of it is shared');
 
@@ -175,7 +179,7 @@ test.describe('usual busy hours', () => {
     await openForm(phone);
     await phone.getButton('Save').click();
     await steps.getConfirmButton(phone).click();
-    await phone.getButton('Copy code').waitFor();
+    await phone.getButton('Copy').waitFor();
     await steps.goBack(phone, 2);
 
     await steps.submitNewRoom(phone, { name: 'Hikers' });
@@ -221,6 +225,20 @@ test.describe('the sharing notice', () => {
     await phone.getButton(/Edit details$/).click();
 
     await expect(steps.getSheet(phone)).toContainText('Will be shared, with its title');
+  });
+
+  test('appears for an entry that has ended once it is copied to a coming day', async ({
+    phone,
+  }) => {
+    await steps.arrangeRoom(phone);
+    await phone.addEntries([{ text: 'Swim', startMin: 420 }]);
+    await phone.getButton(/^7:00/).click();
+    await phone.getButton('Copy to other days').click();
+
+    await phone.page.getByRole('checkbox', { name: 'Jan 13' }).click();
+    await phone.getButton('Choose 1 day').click();
+
+    await expect(phone.page.getByText('Will be shared as a busy time')).toBeVisible();
   });
 
   test('goes when the line becomes an all-day entry', async ({ phone }) => {

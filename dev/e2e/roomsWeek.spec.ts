@@ -104,8 +104,8 @@ test('a narrowed slot is added as an entry, and is then no longer free', async (
 });
 
 for (const [language, expectedText] of [
-  ['en', 'How about Tue, Jan 12, 7–10 pm?'],
-  ['ko', '1월 12일 (화) 오후 7–10시 어때요?'],
+  ['en', 'Tue, Jan 12, 7–10 pm · Book club'],
+  ['ko', '1월 12일 (화) 오후 7–10시 · Book club'],
 ]) {
   test(`a slot is copied as text for a chat (${language})`, async ({ launchPhone }) => {
     const phone = await launchPhone({ language });
@@ -118,6 +118,19 @@ for (const [language, expectedText] of [
     expect(await phone.page.evaluate(() => navigator.clipboard.readText())).toBe(expectedText);
   });
 }
+
+test('a slot can still be copied after it was added', async ({ phone }) => {
+  await openRoomWithFriends(phone, 1);
+  await phone.getButton('Tue, Jan 12, 7–10 pm').click();
+  await phone.getButton('Add as an entry').click();
+  await phone.getButton('Save').click();
+
+  await phone.page.getByRole('status').getByRole('button', { name: 'Copy for a chat' }).click();
+
+  await expect
+    .poll(() => phone.page.evaluate(() => navigator.clipboard.readText()))
+    .toBe('Tue, Jan 12, 7–10 pm · Book club');
+});
 
 test('the weeks end with the one in which the shared schedules do', async ({ phone }) => {
   await openRoomWithFriends(phone, 1);
@@ -135,9 +148,9 @@ test('the weeks end with the one in which the shared schedules do', async ({ pho
 test('a partner’s titles are listed by day', async ({ phone }) => {
   await openRoomWithFriends(phone, 1, { kind: 'partner' });
 
-  const plans = phone.page.getByRole('group', { name: 'Plans this week' });
+  await phone.page.getByRole('tab', { name: 'Plans by day' }).click();
 
-  await expect(plans.getByRole('group', { name: 'Tue 12' })).toHaveText(
+  await expect(phone.page.getByRole('group', { name: 'Tue 12' })).toHaveText(
     /Work9 am–12 pm · Jun.*Swimming5–7 pm · Jun/,
   );
 });

@@ -75,7 +75,7 @@ export const tourJoin: Tour = async (phone, inspectScreen) => {
   await steps.getDayColumn(phone, '2027-01-11').waitFor();
   await inspectScreen('partner-room');
 
-  await page.getByRole('button', { name: t('rooms.status.lastUpdated', { when: '' }) }).hover();
+  await page.getByRole('tab', { name: t('rooms.tabs.plans') }).click();
   await inspectScreen('partner-plans');
 
   await steps.goBack(phone, 2);

@@ -82,7 +82,7 @@ export function EntryEditor({ draft, entryId, onSaved }: EntryEditorProps) {
         <EntryTextField />
         <ScheduleFields />
         <AlarmField />
-        <StatusFields />
+        <StatusFields copyDates={copyDates} />
         <CopyDaysRow dates={copyDates} onChange={setCopyDates} />
         <DiscardDialog guard={guard} />
       </ModalScreen>

@@ -2,13 +2,14 @@
 import { useTranslation } from 'react-i18next';
 import { CheckboxMark, FormRow, SwitchRow } from '@/components/form';
 import { useSharingHint } from '@/hooks/rooms/useSharingHint';
+import type { DayKey } from '@/lib/domain/days';
 import { useEditedDraft, useEntryField } from './useEntryField';
 
-export function StatusFields() {
+export function StatusFields({ copyDates }: { copyDates: readonly DayKey[] }) {
   const { t } = useTranslation();
   const done = useEntryField('done');
   const excluded = useEntryField('excludedFromShare');
-  const sharingHint = useSharingHint(useEditedDraft());
+  const sharingHint = useSharingHint(useEditedDraft(), copyDates);
   return (
     <>
       <FormRow

@@ -1,5 +1,6 @@
 /** Queries for rooms. They read the database only; `useRoomSync` does the fetching. */
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import { useServices } from '@/contexts/ServicesContext';
 import { useCurrentMinute } from '@/hooks/useClock';
 import type { ChangeTopic } from '@/lib/db/changes';
@@ -28,8 +29,10 @@ export function useHasRelay(): boolean {
   return useServices().rooms.hasRelay;
 }
 
+/** Behind an open room, the list is not read again for each of that room's polls. */
 export function useRoomList() {
-  return useMinuteQuery(['list'], STATUS_TOPICS, useServices().rooms.listRooms);
+  const topics = useIsFocused() ? STATUS_TOPICS : WEEK_TOPICS;
+  return useMinuteQuery(['list', topics], topics, useServices().rooms.listRooms);
 }
 
 export function useRoom(roomId: string) {

@@ -95,6 +95,17 @@ export function formatBlockTime(range: MinuteRange, i18n: I18n): string {
   return `${formatSpokenTime(range.startMin, language)}–${i18n.t('common.nextDayTime', { time })}`;
 }
 
+/** A slot as a line for a chat. Pasted into the quick-entry line, it gives the same day and times. */
+export function formatChatLine(
+  slot: MinuteRange & { date: DayKey },
+  roomName: string,
+  i18n: I18n,
+): string {
+  const language = getLanguage(i18n);
+  const day = formatDate(slot.date, 'weekdayMonthDay', language);
+  return i18n.t('rooms.slots.chatText', { day, time: formatTimeRange(slot, language), roomName });
+}
+
 /** `Mon–Fri 9:00–18:00` or `Tue, Thu 19:00–20:00`. */
 export function formatWeeklyPattern(pattern: WeeklyPattern, i18n: I18n): string {
   const days = REFERENCE_WEEK.filter((day) => pattern.weekdays.includes(getWeekday(day)));

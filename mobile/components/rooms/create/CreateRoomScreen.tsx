@@ -20,7 +20,8 @@ export function CreateRoomScreen() {
   const latestLabel = useRoomList().data?.at(-1)?.label;
   const form = useForm({
     resolver: zodResolver(createRoomFormSchema),
-    defaultValues: { kind: 'friend' as const, name: '', label: latestLabel ?? '' },
+    values: { kind: 'friend' as const, name: '', label: latestLabel ?? '' },
+    resetOptions: { keepDirtyValues: true },
   });
   const guard = useDiscardGuard(form.formState.isDirty);
   const creating = useCreateRoom();

@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FormRow } from '@/components/form';
-import { AppText, Rule, RuledRow, SectionLabel } from '@/components/ui';
+import { AppText, RuledRow } from '@/components/ui';
 import type { RoomDay } from '@/lib/domain/rooms/roomWeek';
 import { DayItemRow } from './DayItemRow';
 import { DayRow } from './DayRow';
@@ -23,9 +23,7 @@ export const WeekPlans = memo(function WeekPlans({ days, onSelectDay }: WeekPlan
     .map(({ date, blocks }) => ({ date, plans: blocks.filter(({ title }) => title !== null) }))
     .filter(({ plans }) => plans.length > 0);
   return (
-    <View role="group" aria-label={t('rooms.plans.title')}>
-      <SectionLabel>{t('rooms.plans.title')}</SectionLabel>
-      <Rule />
+    <View>
       {plannedDays.length === 0 && (
         <RuledRow>
           <AppText color="faded">{t('rooms.plans.empty')}</AppText>

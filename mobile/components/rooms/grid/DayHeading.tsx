@@ -9,7 +9,8 @@ import type { Lane } from '@/lib/domain/rooms/dayLayout';
 import type { RoomDay } from '@/lib/domain/rooms/roomWeek';
 import { getLaneMetrics } from './gridGeometry';
 
-const INITIAL_SIZE = 11;
+const LETTER_WIDTH = 10;
+const ROW_HEIGHT = 11;
 const INITIAL_BOX_WIDTH = 24;
 
 interface DayHeadingProps {
@@ -22,9 +23,11 @@ interface DayHeadingProps {
 
 /** Initials that do not fit side by side alternate between two rows. */
 function LaneInitials({ lanes, dayWidth }: { lanes: readonly Lane[]; dayWidth: number }) {
-  const rowCount = getLaneMetrics(0, lanes.length, dayWidth).pitch < INITIAL_SIZE ? 2 : 1;
+  const { pitch } = getLaneMetrics(0, lanes.length, dayWidth);
+  const fitsOneRow = lanes.every(({ member }) => member.initial.length * LETTER_WIDTH <= pitch);
+  const rowCount = fitsOneRow ? 1 : 2;
   return (
-    <View style={{ height: rowCount * INITIAL_SIZE }}>
+    <View style={{ height: rowCount * ROW_HEIGHT }}>
       {lanes.map(({ member }, index) => (
         <AppText
           key={member.id}
@@ -35,7 +38,7 @@ function LaneInitials({ lanes, dayWidth }: { lanes: readonly Lane[]; dayWidth: n
             styles.initial,
             {
               left: getLaneMetrics(index, lanes.length, dayWidth).centerX,
-              top: (index % rowCount) * INITIAL_SIZE,
+              top: (index % rowCount) * ROW_HEIGHT,
             },
           ]}
         >
@@ -72,7 +75,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     width: INITIAL_BOX_WIDTH,
     marginLeft: -INITIAL_BOX_WIDTH / 2,
-    lineHeight: INITIAL_SIZE + 1,
+    lineHeight: ROW_HEIGHT + 1,
     textAlign: 'center',
   },
 });

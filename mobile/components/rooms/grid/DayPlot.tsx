@@ -71,10 +71,12 @@ export function DayPlot({ day, geometry, isLastDay, hasLanes, highlightedMemberI
       {day.slots.map((slot) => (
         <Rect
           key={slot.start}
-          x={2}
-          width={dayWidth - 3}
+          x={2.5}
+          width={dayWidth - 4}
           rx={Radii.mark}
           fill={colors.free}
+          stroke={colors.freeInk}
+          strokeOpacity={0.25}
           {...toVerticalSpan(slot, geometry)}
         />
       ))}

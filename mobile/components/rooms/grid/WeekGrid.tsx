@@ -75,6 +75,7 @@ export function WeekGrid({ week, hasLanes, highlightedMemberId, onSelectDay }: W
 
   return (
     <View
+      testID="week-grid"
       onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
       style={[styles.grid, { minHeight: geometry.height }]}
     >

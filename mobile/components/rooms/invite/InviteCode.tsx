@@ -8,7 +8,7 @@ import { Tones } from '@/constants/Tones';
 import { useTheme } from '@/contexts/ThemeContext';
 
 // A code has 33 modules a side. Whole pixels keep them sharp, and scanners need a margin of four.
-const MODULE_SIZE = 5;
+const MODULE_SIZE = 6;
 const QR_SIZE = 33 * MODULE_SIZE;
 const QUIET_ZONE = 4 * MODULE_SIZE;
 const AFTER_EACH_DASH = /(?<=-)/;
@@ -34,7 +34,12 @@ export function InviteCode({ code }: { code: string }) {
       </AppText>
       <View accessible testID="invite-code" style={styles.groups}>
         {code.split(AFTER_EACH_DASH).map((group, index) => (
-          <AppText key={index} variant="code" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+          <AppText
+            key={index}
+            variant="code"
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            style={styles.group}
+          >
             {group}
           </AppText>
         ))}
@@ -46,11 +51,19 @@ export function InviteCode({ code }: { code: string }) {
 const styles = StyleSheet.create({
   qrCode: {
     alignSelf: 'center',
-    marginTop: Spacing.md,
-    marginBottom: Spacing.lg,
+    marginTop: Spacing.sm,
+    marginBottom: Spacing.md,
     padding: QUIET_ZONE,
     borderRadius: Radii.card,
   },
   caption: { marginTop: Spacing.md, marginBottom: Spacing.xs, textAlign: 'center' },
-  groups: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+  groups: {
+    maxWidth: 226,
+    alignSelf: 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+  },
+  // Sized so that two groups fit on each line of the narrowest phone.
+  group: { fontSize: 17, lineHeight: 23, letterSpacing: 0.6 },
 });

@@ -2,19 +2,17 @@
 import type { UseMutationResult } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 import type { TFunction } from 'i18next';
-import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { DiscardDialog, PrivacyNote } from '@/components/feedback';
 import { TextField } from '@/components/form';
 import { AppText, Button, Screen, TopBar } from '@/components/ui';
 import { Spacing } from '@/constants/Layout';
-import { usePasteText } from '@/hooks/rooms/useTextTransfer';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { MAX_MEMBERS } from '@/lib/domain/rooms/room';
 import type { InviteLookup } from '@/lib/domain/rooms/roomView';
-import { ScannerPanel } from './ScannerPanel';
+import { CodeSources } from './CodeSources';
 
 type LookupMutation = UseMutationResult<InviteLookup, Error, string>;
 
@@ -48,6 +46,7 @@ export function CodeStep({ lookup }: { lookup: LookupMutation }) {
   }
 
   function findRoom(text: string): void {
+    Keyboard.dismiss();
     lookup.mutate(text, { onSuccess: openJoinedRoom });
   }
 
@@ -61,7 +60,6 @@ export function CodeStep({ lookup }: { lookup: LookupMutation }) {
     lookup.reset();
   }
 
-  const pasteText = usePasteText(acceptText);
   const footer = (
     <Button
       label={t('rooms.join.find')}
@@ -77,13 +75,7 @@ export function CodeStep({ lookup }: { lookup: LookupMutation }) {
         <AppText color="faded" style={styles.introduction}>
           {t('rooms.join.introduction')}
         </AppText>
-        <ScannerPanel onScan={acceptText} />
-        <Button
-          variant="secondary"
-          icon={ClipboardPaste}
-          label={t('rooms.join.paste')}
-          onPress={pasteText}
-        />
+        <CodeSources onText={acceptText} />
       </View>
       <TextField
         label={t('rooms.invite.code')}
@@ -109,5 +101,5 @@ export function CodeStep({ lookup }: { lookup: LookupMutation }) {
 const styles = StyleSheet.create({
   sources: { gap: Spacing.sm, marginTop: Spacing.md, marginBottom: Spacing.side },
   introduction: { marginBottom: Spacing.sm },
-  input: { minHeight: 82, maxHeight: 148, paddingVertical: Spacing.sm, verticalAlign: 'top' },
+  input: { minHeight: 62, maxHeight: 148, paddingVertical: Spacing.sm, verticalAlign: 'top' },
 });

@@ -44,7 +44,7 @@ function SourceLine({ icon, text }: { icon: LucideIcon; text: string }) {
   return (
     <View style={styles.source}>
       <Icon icon={icon} size="inline" color="faded" />
-      <AppText variant="hint" color="faded" numberOfLines={1} style={styles.texts}>
+      <AppText variant="hint" color="faded" numberOfLines={2} style={styles.texts}>
         {text}
       </AppText>
     </View>
@@ -103,6 +103,6 @@ const styles = StyleSheet.create({
   row: { minHeight: Sizes.row, flexDirection: 'row', alignItems: 'center', paddingVertical: 6 },
   date: { width: DATE_COLUMN_WIDTH, alignSelf: 'flex-start', gap: 2, paddingTop: 2 },
   texts: { flex: 1, gap: 1, marginRight: Spacing.sm },
-  source: { flexDirection: 'row', alignItems: 'center', gap: Spacing.xs },
+  source: { flexDirection: 'row', gap: Spacing.xs },
   innerRule: { marginLeft: DATE_COLUMN_WIDTH },
 });

@@ -42,7 +42,9 @@ export function SharePreviewSheet({
 
   const { kind, sharedCount } = preview;
   const { includedRowIds, includesBusyHours } = sharing.choices;
-  const needsConfirmation = !isSharing || includedRowIds.length > 0 || includesBusyHours;
+  const hasPendingChoices = includedRowIds.length > 0 || includesBusyHours;
+  // Confirm must not send rows that are switched on but not drawn yet.
+  const isOutdated = hasPendingChoices && query.isFetching;
   const confirmLabel =
     sharedCount === 0
       ? t('rooms.preview.confirmEmpty')
@@ -52,11 +54,11 @@ export function SharePreviewSheet({
     <>
       <PreviewWarning preview={preview} />
       {sharing.hasWriteFailed && <FieldError message={t('common.saveFailed')} />}
-      {needsConfirmation ? (
+      {!isSharing || hasPendingChoices ? (
         <Button
           label={confirmLabel}
           isDisabled={preview.isTooLarge}
-          isBusy={sharing.isConfirming}
+          isBusy={sharing.isConfirming || isOutdated}
           onPress={() => sharing.confirmChoices(onConfirmed)}
         />
       ) : (

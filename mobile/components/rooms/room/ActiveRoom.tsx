@@ -17,6 +17,7 @@ import { useRoomSync } from '@/hooks/rooms/useRoomSync';
 import { useWeekNavigation } from '@/hooks/rooms/useWeekNavigation';
 import type { RoomView } from '@/lib/domain/rooms/roomView';
 import { formatWeekRange } from '@/locales/roomLabels';
+import { ListTabs, type ListTab } from './ListTabs';
 import { RoomNotices } from './RoomNotices';
 import { RoomStatusLine } from './RoomStatusLine';
 import { WeekOverlay } from './WeekOverlay';
@@ -34,6 +35,7 @@ export function ActiveRoom({ room, onOpenPreview }: ActiveRoomProps) {
   const { weekStart, isFirst, isLast, stepWeek } = useWeekNavigation();
   const weekQuery = useRoomWeek(room.id, weekStart);
   const [selection, setSelection] = useState<DaySelection | null>(null);
+  const [listTab, setListTab] = useState<ListTab>('freeTimes');
   const week = weekQuery.data;
   const selectedDay = week?.days.find(({ date }) => date === selection?.date);
   const openInvite = () => router.navigate(`/rooms/${room.id}/invite`);
@@ -79,15 +81,19 @@ export function ActiveRoom({ room, onOpenPreview }: ActiveRoomProps) {
               hasUnsentChange={room.hasUnsentChange}
               onSelectDay={setSelection}
             />
-            <FreeTimes roomId={room.id} roomName={room.name} week={week} />
-            {room.kind === 'partner' && <WeekPlans days={week.days} onSelectDay={setSelection} />}
+            {room.kind === 'partner' && <ListTabs value={listTab} onChange={setListTab} />}
+            {listTab === 'plans' ? (
+              <WeekPlans days={week.days} onSelectDay={setSelection} />
+            ) : (
+              <FreeTimes roomId={room.id} roomName={room.name} week={week} />
+            )}
           </>
         ) : (
           <QueryFallback query={weekQuery} />
         )}
         <RoomStatusLine room={room} onOpenPreview={onOpenPreview} {...refresh} />
       </Screen>
-      {/* Outside the screen's ScrollView, which must not contain a virtualised list. */}
+
       {selectedDay && (
         <DaySheet day={selectedDay} minute={selection?.minute} onClose={() => setSelection(null)} />
       )}

@@ -29,7 +29,13 @@ export function ChipRows({ isScrollable, children }: ChipRowsProps) {
           </View>
         </ScrollView>
       ) : (
-        <View style={[styles.row, styles.wrapped]}>{children}</View>
+        <View style={[styles.row, styles.wrapped]}>
+          {children.map((chip) => (
+            <View key={chip.key} style={[styles.cell, children.length === 4 && styles.pairedCell]}>
+              {chip}
+            </View>
+          ))}
+        </View>
       )}
     </View>
   );
@@ -41,4 +47,7 @@ const styles = StyleSheet.create({
   rows: { gap: CHIP_GAP },
   row: { flexDirection: 'row', gap: CHIP_GAP },
   wrapped: { flexWrap: 'wrap' },
+  cell: { flexGrow: 1, maxWidth: '48.8%' },
+  // Two rows of two, rather than three and one.
+  pairedCell: { minWidth: '40%' },
 });

@@ -3,7 +3,7 @@ import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PageMessage } from '@/components/feedback';
-import { LeaveDialog } from '@/components/rooms/details/ExitDialogs';
+import { LeaveDialog, StartOverDialog } from '@/components/rooms/details/ExitDialogs';
 import { Button, Screen, TopBar } from '@/components/ui';
 import { useRejoinRoom } from '@/hooks/rooms/useMembership';
 import { MAX_MEMBERS, RELAY_RETENTION_DAYS } from '@/lib/domain/rooms/room';
@@ -19,7 +19,8 @@ export function InactiveRoom({ room, state, onOpenPreview }: InactiveRoomProps) 
   const { t } = useTranslation();
   const router = useRouter();
   const rejoining = useRejoinRoom();
-  const [isLeaving, setIsLeaving] = useState(false);
+  const [dialog, setDialog] = useState<'startOver' | 'leave' | null>(null);
+  const closeDialog = () => setDialog(null);
 
   const rejoinRoom = () => rejoining.mutate(room.id, { onSuccess: onOpenPreview });
   const actions: Record<typeof state, () => void> = {
@@ -38,7 +39,14 @@ export function InactiveRoom({ room, state, onOpenPreview }: InactiveRoomProps) 
         isBusy={rejoining.isPending}
         onPress={actions[state]}
       />
-      <Button variant="danger" label={t('rooms.leave.action')} onPress={() => setIsLeaving(true)} />
+      {state === 'paused' && (
+        <Button
+          variant="secondary"
+          label={t('rooms.startOver.action')}
+          onPress={() => setDialog('startOver')}
+        />
+      )}
+      <Button variant="danger" label={t('rooms.leave.action')} onPress={() => setDialog('leave')} />
     </>
   );
 
@@ -53,7 +61,8 @@ export function InactiveRoom({ room, state, onOpenPreview }: InactiveRoomProps) 
           dayCount: RELAY_RETENTION_DAYS,
         })}
       />
-      {isLeaving && <LeaveDialog room={room} onClose={() => setIsLeaving(false)} />}
+      {dialog === 'startOver' && <StartOverDialog room={room} onClose={closeDialog} />}
+      {dialog === 'leave' && <LeaveDialog room={room} onClose={closeDialog} />}
     </Screen>
   );
 }

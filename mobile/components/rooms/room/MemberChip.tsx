@@ -45,11 +45,13 @@ export function MemberChip({ member, isWaiting, ...pressHandlers }: MemberChipPr
         <AppText variant="label" color={isCounted ? 'ink' : 'faded'} numberOfLines={1}>
           {name}
         </AppText>
-        <AppText variant="tab" color={isFlagged ? 'danger' : 'faded'} style={styles.freshness}>
-          {freshness}
-        </AppText>
+        <View style={styles.status}>
+          {isFlagged && <Icon icon={TriangleAlert} size="inline" color="danger" />}
+          <AppText variant="tab" color={isFlagged ? 'danger' : 'faded'} style={styles.freshness}>
+            {freshness}
+          </AppText>
+        </View>
       </View>
-      {isFlagged && <Icon icon={TriangleAlert} size="inline" color="danger" />}
     </Touchable>
   );
 }
@@ -57,16 +59,18 @@ export function MemberChip({ member, isWaiting, ...pressHandlers }: MemberChipPr
 const styles = StyleSheet.create({
   chip: {
     minHeight: Sizes.touch,
-    maxWidth: 200,
+    maxWidth: 240,
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
     paddingLeft: Spacing.sm,
-    paddingRight: Spacing.md,
+    paddingRight: Spacing.sm + 2,
     borderRadius: Radii.pill,
     borderWidth: Sizes.hairline,
   },
   countedOut: { borderStyle: 'dashed' },
   texts: { flexShrink: 1, paddingVertical: 2 },
-  freshness: { fontFamily: FontFamilies.sans.regular },
+  status: { flexDirection: 'row', gap: 2 },
+  freshness: { flexShrink: 1, fontFamily: FontFamilies.sans.regular },
 });

@@ -59,8 +59,8 @@ export function SlotFilters({ preferences, onChange }: SlotFiltersProps) {
 }
 
 const styles = StyleSheet.create({
-  filters: { flexDirection: 'row', flexWrap: 'wrap', gap: Spacing.sm, marginTop: Spacing.lg },
-  lengths: { flexGrow: 8, flexBasis: 150 },
+  filters: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: Spacing.lg },
+  lengths: { flexGrow: 3, flexBasis: 142 },
   hours: {
     minHeight: Sizes.touch,
     maxWidth: '100%',
@@ -68,8 +68,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 6,
-    paddingHorizontal: Spacing.sm,
+    gap: Spacing.xs,
+    paddingHorizontal: Spacing.xs,
     borderRadius: Radii.control,
     borderWidth: Sizes.hairline,
   },

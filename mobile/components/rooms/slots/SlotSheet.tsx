@@ -12,9 +12,11 @@ import { Spacing } from '@/constants/Layout';
 import { useCopyText } from '@/hooks/rooms/useTextTransfer';
 import { useOpenNewEntry } from '@/hooks/useEntryActions';
 import { useFormatDate, useLanguage } from '@/hooks/useFormatDate';
+import { useToast } from '@/hooks/useToast';
 import { DEFAULT_ALARM_OFFSET } from '@/lib/domain/entries';
 import { formatTimeRange } from '@/lib/domain/rooms/timeLabels';
 import { formatEntryTime } from '@/locales/formats';
+import { formatChatLine } from '@/locales/roomLabels';
 import { formatAttendance } from './attendanceLabel';
 import { RangeSteppers } from './RangeSteppers';
 import type { SlotChoice } from './slotGroups';
@@ -25,7 +27,8 @@ interface SlotSheetProps extends SlotChoice {
 }
 
 export function SlotSheet({ slot, attendance, roomName, onClose }: SlotSheetProps) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
+  const { showToast } = useToast();
   const openNewEntry = useOpenNewEntry();
   const copyText = useCopyText();
   const [range, setRange] = useState({ startMin: slot.startMin, endMin: slot.endMin });
@@ -34,6 +37,11 @@ export function SlotSheet({ slot, attendance, roomName, onClose }: SlotSheetProp
   const conflictLines = slot.conflicts.map(
     (entry) => `${formatEntryTime(entry, t)} · ${entry.text}`,
   );
+
+  const copyAction = {
+    label: t('rooms.slots.copy'),
+    onPress: () => copyText(formatChatLine({ date: slot.date, ...range }, roomName, i18n)),
+  };
 
   function addEntry(): void {
     onClose();
@@ -46,18 +54,20 @@ export function SlotSheet({ slot, attendance, roomName, onClose }: SlotSheetProp
         done: false,
         excludedFromShare: false,
       },
+      // The new entry takes the slot off the list, so this is the last chance to copy it.
+      onSaved: () => showToast(t('rooms.slots.added'), copyAction),
     });
   }
 
   function copySlot(): void {
     onClose();
-    copyText(t('rooms.slots.chatText', { day, time }));
+    copyAction.onPress();
   }
 
   const footer = (
     <>
       <Button icon={CalendarPlus} label={t('rooms.slots.add')} onPress={addEntry} />
-      <Button variant="secondary" icon={Copy} label={t('rooms.slots.copy')} onPress={copySlot} />
+      <Button variant="secondary" icon={Copy} label={copyAction.label} onPress={copySlot} />
     </>
   );
 
@@ -81,6 +91,9 @@ export function SlotSheet({ slot, attendance, roomName, onClose }: SlotSheetProp
         )}
       </View>
       <RangeSteppers range={range} bounds={slot} onChange={setRange} />
+      <AppText variant="note" color="faded" style={styles.hint}>
+        {t('rooms.slots.chatHint')}
+      </AppText>
     </Sheet>
   );
 }
@@ -88,5 +101,6 @@ export function SlotSheet({ slot, attendance, roomName, onClose }: SlotSheetProp
 const styles = StyleSheet.create({
   summary: { gap: Spacing.md, marginBottom: Spacing.lg },
   attendance: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 3 },
+  hint: { marginTop: Spacing.md },
   attendanceText: { flexShrink: 1, marginLeft: Spacing.xs },
 });

@@ -1,5 +1,6 @@
 /** Groups a week's slots by who can come. */
 import type { DayKey } from '@/lib/domain/days';
+import { hasOverlap } from '@/lib/domain/rooms/intervals';
 import type { MemberView } from '@/lib/domain/rooms/memberViews';
 import type { RoomDay, RoomWeek, SlotView } from '@/lib/domain/rooms/roomWeek';
 
@@ -48,6 +49,19 @@ export function listSlotGroups(week: RoomWeek): SlotGroup[] {
       ),
     )
     .filter(({ days }) => days.length > 0);
+}
+
+/** What a fetch has left of `choice`; null when none of it suits the same members any longer. */
+export function findRemainingChoice(week: RoomWeek, choice: SlotChoice): SlotChoice | null {
+  const suitsSameMembers = ({ attendance }: SlotGroup) =>
+    attendance.absentMembers.every(({ id }) =>
+      choice.attendance.absentMembers.some((absent) => absent.id === id),
+    );
+  const group = listSlotGroups(week).find(suitsSameMembers);
+  const slot = group?.days
+    .flatMap(({ slots }) => slots)
+    .find((each) => hasOverlap(each, choice.slot));
+  return group && slot ? { slot, attendance: group.attendance } : null;
 }
 
 /** The days that have no slot although their hours have not all elapsed. */

@@ -27,7 +27,7 @@ export const roomInvites = {
     qrCode: 'QR code of the invite',
     code: 'Invite code',
     warning: 'Anyone with this code can see the room.',
-    copy: 'Copy code',
+    copy: 'Copy',
     share: 'Share',
     message:
       'Let’s find a time in “{{roomName}}”. Copy this message, then in Galpi open Calendar › View Together › Join with a code.',
@@ -52,7 +52,7 @@ export const roomInvites = {
     stopScan: 'Stop scanning',
     paste: 'Paste the invite',
     find: 'Find the room',
-    privacy: 'Looking up a room sends nothing about you.',
+    privacy: 'Looking up a room shares neither your name nor your plans.',
     cameraDenied:
       'Galpi isn’t allowed to use the camera. Allow it in the phone’s settings, or paste the invite instead.',
     cameraFailed: 'The camera didn’t start. Try again, or paste the invite instead.',

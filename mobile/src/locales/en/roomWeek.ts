@@ -15,8 +15,8 @@ export const roomWeek = {
     passed: 'This day has passed.',
     unknown: 'Not known',
   },
+  tabs: { freeTimes: 'Free together', plans: 'Plans by day' },
   plans: {
-    title: 'Plans this week',
     empty: 'No plans are shared for this week.',
     more: '{{planCount}} more',
   },
@@ -42,7 +42,9 @@ export const roomWeek = {
     conflict: 'Overlaps an entry that only you see',
     add: 'Add as an entry',
     copy: 'Copy for a chat',
-    chatText: 'How about {{day}}, {{time}}?',
+    chatText: '{{day}}, {{time}} · {{roomName}}',
+    chatHint: 'The others can paste the copied line into Galpi to add it too.',
+    added: 'Added to your calendar',
   },
   missing: {
     after:

@@ -32,7 +32,7 @@ export const rooms = {
     self: '{{name}} (you)',
     unnamed: 'Unknown member',
     withdrawn: 'not sharing',
-    unreadable: 'can’t be read',
+    unreadable: 'unreadable',
     waiting: 'waiting',
     stale: 'may be out of date',
     chips: 'Who is counted',

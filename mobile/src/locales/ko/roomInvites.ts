@@ -55,7 +55,7 @@ export const roomInvites: Translation<typeof english> = {
     stopScan: '카메라 끄기',
     paste: '초대 붙여넣기',
     find: '방 찾기',
-    privacy: '방을 찾을 때 내 정보는 보내지 않아요.',
+    privacy: '방을 찾을 때 내 이름이나 일정은 보내지 않아요.',
     cameraDenied: '카메라 권한이 꺼져 있어요. 휴대폰 설정에서 허용하거나 초대를 붙여 넣어 주세요.',
     cameraFailed: '카메라를 켜지 못했어요. 다시 시도하거나 초대를 붙여 넣어 주세요.',
     partnerWarning: '이 방에서는 내가 공유한 일정의 제목을 모두가 볼 수 있어요.',
