@@ -4,14 +4,15 @@ import type { Translation } from '@/locales/translation';
 
 export const retrospective: Translation<typeof english> = {
   title: '월간 회고',
+  // No particle after a title depends on its last letter, which may not be Hangul.
   template: {
     quiet: '기록 없이 조용히 지나간 달이에요.',
-    noneDone_other: '{{month}}에는 {{count}}가지 일을 적었어요.',
-    someDone: '{{month}}에는 {{count}}가지 일을 적고 {{doneCount}}가지를 마쳤어요.',
-    allDone_other: '{{month}}에는 {{count}}가지 일을 적고 다 마쳤어요.',
-    busiestWeekday: '{{weekday}}에 일이 가장 많았어요.',
-    routine: '{{timesDone}}번이나 ‘{{title}}’에 시간을 냈어요.',
-    occasions: '그중에는 {{items}}도 있었어요.',
+    noneDone_other: '{{month}}에는 일정 {{count}}개를 적었어요.',
+    someDone: '{{month}}에는 일정 {{count}}개를 적고 {{doneCount}}개를 마쳤어요.',
+    allDone_other: '{{month}}에는 일정 {{count}}개를 적고 빠짐없이 마쳤어요.',
+    busiestWeekday: '가장 바쁜 요일은 {{weekday}}이었어요.',
+    routine: '꾸준히 {{timesDone}}번 한 ‘{{title}}’도 빼놓을 수 없어요.',
+    occasions: '{{items}} 같은 일이 있었어요.',
     quotedTitle: '‘{{title}}’',
     titleSeparator: ', ',
   },

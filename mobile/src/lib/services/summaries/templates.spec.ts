@@ -43,7 +43,7 @@ describe('the month template', () => {
     ],
     [
       'ko',
-      '1월에는 5가지 일을 적고 4가지를 마쳤어요. 그중에는 ‘Meeting’도 있었어요. 3번이나 ‘Run’에 시간을 냈어요. 월요일에 일이 가장 많았어요. 사진 1장을 남겼어요.',
+      '1월에는 일정 5개를 적고 4개를 마쳤어요. ‘Meeting’ 같은 일이 있었어요. 꾸준히 3번 한 ‘Run’도 빼놓을 수 없어요. 가장 바쁜 요일은 월요일이었어요. 사진 1장을 남겼어요.',
     ],
   ])('tells a full month in %s', (language, expected) => {
     expect(buildMonthTemplate('2027-01', fullMonth, I18N[language])).toBe(expected);
