@@ -32,7 +32,7 @@ beforeAll(() => {
   ({ fileMetadata } = readJson('metadata.json'));
 }, CLI_TIMEOUT_MS);
 
-afterAll(() => rmSync(outputDirectory, { recursive: true }));
+afterAll(() => rmSync(outputDirectory, { recursive: true, force: true }));
 
 describe.each([
   { platform: 'android', widgetHost: 'androidHost.tsx', otherLibrary: 'expo-widgets' },

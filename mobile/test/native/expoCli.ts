@@ -1,7 +1,7 @@
 /** Runs Expo's command-line tools offline, whatever the user and the state of their home directory. */
 import { execFileSync } from 'node:child_process';
 import { mkdirSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { devNull, tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 export const MOBILE_DIRECTORY = join(__dirname, '../..');
@@ -24,6 +24,8 @@ export function runExpoTool(tool: 'cli' | 'autolinking', args: string[], cwd: st
       PATH: process.env.PATH,
       HOME: CACHE_DIRECTORY,
       TMPDIR: CACHE_DIRECTORY,
+      // The default is inside the checkout, which may be read-only.
+      LOG_EVENTS: devNull,
       NODE_ENV: 'production',
       CI: '1',
       EXPO_OFFLINE: '1',
