@@ -46,7 +46,7 @@ describe('the zip', () => {
     ]);
   });
 
-  it('omits a photo that was deleted before the export, though its file awaits Undo', async () => {
+  it('omits a photo that was deleted before the export, even if its file remains', async () => {
     await storeDiary(phone, { ...DIARY, photos: DIARY.photos.slice(1) });
 
     expect(listEntryNames(await exportZip(phone))).toEqual(['data.json', 'photos/p2.jpg']);

@@ -1,5 +1,6 @@
 /** Erases everything that the app stores on the phone. */
 import { deleteAppState, getAppState, setAppState } from '@/lib/db/appStateStore';
+import { THUMBNAIL_ROOT } from '@/lib/db/photoStore';
 import type { ServiceContext } from '@/lib/services/context';
 import { attemptStep } from './job';
 import {
@@ -22,7 +23,7 @@ export function createWipeService({ database, platform, secrets, settings }: Ser
     }
   }
 
-  /** Covers thumbnails, the pickers' temporary files and the HTTP cache. */
+  /** Covers the pickers' temporary files and the HTTP cache. */
   async function clearCacheDirectory(): Promise<void> {
     for (const name of await files.listDirectory('cache/')) {
       // iOS keeps directories of its own here, which an app may not delete.
@@ -37,6 +38,7 @@ export function createWipeService({ database, platform, secrets, settings }: Ser
   const steps: Record<string, () => Promise<void>> = {
     'remove notifications': () => platform.alarms.removeAll(),
     'remove photos': removePhotos,
+    'remove thumbnails': () => files.remove(THUMBNAIL_ROOT),
     'remove exported backup': () => files.remove(EXPORT_DIRECTORY),
     'remove picked backup': () => files.remove(IMPORT_DIRECTORY),
     'clear image caches': () => platform.backup.clearImageCaches(),
