@@ -2,6 +2,7 @@ import { readFileSync, rmSync, writeFileSync } from 'node:fs';
 import sharp from 'sharp';
 import { expect, test } from './support/fixtures';
 import { addPhotos, listPhotos, pickFiles, renderPictureFile, toJpegFile } from './support/photos';
+import { dragFingers } from './support/touch';
 
 const DAY_PATH = '/day/2027-01-09';
 
@@ -41,23 +42,6 @@ async function pauseImport(phone) {
   return () => releaseQueue.evaluate((release) => release());
 }
 
-/** Moves one finger for each `[fromX, toX]` pair across the middle of the screen. */
-async function dragFingers({ page }, ...paths) {
-  const devTools = await page.context().newCDPSession(page);
-  const stepCount = 12;
-  for (let step = 0; step <= stepCount; step += 1) {
-    await devTools.send('Input.dispatchTouchEvent', {
-      type: step === 0 ? 'touchStart' : 'touchMove',
-      touchPoints: paths.map(([fromX, toX], id) => ({
-        id,
-        x: fromX + ((toX - fromX) * step) / stepCount,
-        y: 360,
-      })),
-    });
-  }
-  await devTools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
-}
-
 test('several photos are added to today at once, with progress', async ({ phone }) => {
   const files = await Promise.all(['sunset', 'coffee'].map(renderPictureFile));
   const resumeImport = await pauseImport(phone);
@@ -92,7 +76,10 @@ test('a photo has a rotation tag and GPS tags, and its original is then deleted:
   const pixels = await stored.greyscale().raw().toBuffer();
   expect({ width, height, exif }).toEqual({ width: 100, height: 200, exif: undefined });
   expect([pixels.at(0), pixels.at(-1)]).toEqual([0, 255]);
-  await expect(phone.getButton('Photo 1').locator('img')).toHaveJSProperty('naturalWidth', 100);
+  await expect(phone.getButton('Photo 1').locator('img').last()).toHaveJSProperty(
+    'naturalWidth',
+    100,
+  );
 });
 
 test('a large PNG is stored as a JPEG of 2,560 px', async ({ phone }) => {

@@ -35,11 +35,21 @@ async function ignoreMissing<Result>(operation: Promise<Result>): Promise<Result
   }
 }
 
+const objectUrlsByVersion = new Map<string, string>();
+
+/** As on the phone, an unchanged file keeps its URI, so an image view does not reload it. */
+function getObjectUrl(path: FilePath, file: File): string {
+  const version = `${path}:${file.lastModified}:${file.size}`;
+  const url = objectUrlsByVersion.get(version) ?? URL.createObjectURL(file);
+  objectUrlsByVersion.set(version, url);
+  return url;
+}
+
 export const fileStoreStandIn: FileStore = {
   async resolveUri(path) {
     // As on the phone, a missing file still has a URI, and reading it fails.
     const handle = await ignoreMissing(openFile(path));
-    return handle ? URL.createObjectURL(await handle.getFile()) : `blob:${location.origin}/missing`;
+    return handle ? getObjectUrl(path, await handle.getFile()) : `blob:${location.origin}/missing`;
   },
 
   async exists(path) {

@@ -35,7 +35,7 @@ export function ImportFailureNotice({ status, onDismiss }: ImportFailureNoticePr
       isAlert
       icon={ImageOff}
       message={sentences.filter(Boolean).join(' ')}
-      action={{ label: t('common.close'), onPress: onDismiss }}
+      action={{ label: t('diary.photos.failed.dismiss'), onPress: onDismiss }}
       style={styles.notice}
     />
   );

@@ -30,7 +30,7 @@ export const DayPreviewRow = memo(function DayPreviewRow({ date, from, to }: Day
           {text || detail}
         </AppText>
         {text !== '' && (
-          <AppText variant="hint" color="faded" numberOfLines={1}>
+          <AppText variant="hint" color="faded">
             {detail}
           </AppText>
         )}

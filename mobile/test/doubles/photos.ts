@@ -7,7 +7,7 @@ import { fileURLToPath, pathToFileURL } from 'node:url';
 import { ImageDecodeError, type PhotoPorts, type PickedPhoto } from '@/lib/ports/photos';
 
 /** A file in the phone's photo library. Empty `content` cannot be decoded. */
-export interface LibraryFile {
+interface LibraryFile {
   name: string | null;
   content: string | Uint8Array;
 }

@@ -16,6 +16,7 @@ export const diary = {
         '{{names}} couldn’t be saved. Check the phone’s free space and add them again.',
       count_one: '{{count}} photo couldn’t be added.',
       count_other: '{{count}} photos couldn’t be added.',
+      dismiss: 'Dismiss',
       show: 'See why',
       othersKept_one: 'The other photo was kept.',
       othersKept_other: 'The other {{count}} photos were kept.',

@@ -4,7 +4,7 @@ export const records = {
   chooseMonth: 'Look back on a month',
   previewFailed: 'No preview just now. Nothing was lost. Tap to open.',
   empty: {
-    title: 'No days to look back on yet',
+    title: 'No records yet',
     body: 'Each day with a line, a photo or a memo gathers here, newest first.',
     action: 'Write a line for today',
   },

@@ -16,6 +16,7 @@ export const diary: Translation<typeof english> = {
       storage_other:
         '{{names}} 파일을 저장하지 못했어요. 휴대폰의 남은 공간을 확인하고 다시 추가해 주세요.',
       count_other: '사진 {{count}}장을 넣지 못했어요.',
+      dismiss: '확인',
       show: '이유 보기',
       othersKept_other: '나머지 {{count}}장은 잘 넣었어요.',
     },

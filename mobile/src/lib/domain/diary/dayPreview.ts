@@ -30,7 +30,7 @@ function choosePreviewText({ entries, photos, summary, memo }: DayRecords): stri
     summary?.editedByUser ? summary.text : null,
     memo?.text,
     summary?.source === 'ai' ? summary.text : null,
-    listedEntries.map((entry) => entry.text).join(' · '),
+    listedEntries.map((entry) => entry.text).join(', '),
     photos.find((photo) => photo.caption)?.caption,
     summary?.text,
   ];

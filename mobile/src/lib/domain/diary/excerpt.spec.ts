@@ -23,7 +23,13 @@ describe('buildExcerpt', () => {
 
   it('starts at a word shortly before a distant match', () => {
     const text = 'We walked for most of the afternoon and found a tiny bookshop';
-    expect(renderExcerpt(text, 'book')).toBe('…found a tiny [book]shop');
+    expect(renderExcerpt(text, 'book')).toBe('…and found a tiny [book]shop');
+  });
+
+  it('shows a short text whole', () => {
+    expect(renderExcerpt('The window seat at the café', 'café')).toBe(
+      'The window seat at the [café]',
+    );
   });
 
   it('puts the lines of a memo on one line', () => {

@@ -11,6 +11,8 @@ const ELLIPSIS = '…';
 const EXCERPT_LENGTH = 160;
 /** Short enough that the match is within the first two lines of a narrow row. */
 const LEADING_CONTEXT_LENGTH = 16;
+/** A narrow row shows this much in full, so a match near the end gets more leading context. */
+const VISIBLE_LENGTH = 28;
 
 /** The form in which a typed query is compared. Empty when there is nothing to search for. */
 export function toSearchTerm(query: string): string {
@@ -34,7 +36,10 @@ export function truncateText(text: string): string {
 
 /** The first word boundary in the leading context, or its start when it has none. */
 function findExcerptStart(searchText: string, matchIndex: number): number {
-  const contextStart = matchIndex - LEADING_CONTEXT_LENGTH;
+  const contextStart = Math.min(
+    matchIndex - LEADING_CONTEXT_LENGTH,
+    searchText.length - VISIBLE_LENGTH,
+  );
   if (contextStart <= 0) return 0;
   const spaceIndex = searchText.indexOf(' ', contextStart - 1);
   const hasBoundary = spaceIndex !== -1 && spaceIndex < matchIndex;

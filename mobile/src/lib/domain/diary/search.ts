@@ -3,14 +3,11 @@ import type { DayKey } from '@/lib/domain/days';
 import type { Entry } from '@/lib/domain/entries';
 import type { Photo } from './records';
 
-export interface EntryHit extends Pick<
-  Entry,
-  'id' | 'date' | 'text' | 'startMin' | 'endMin' | 'done'
-> {
+interface EntryHit extends Pick<Entry, 'id' | 'date' | 'text' | 'startMin' | 'endMin' | 'done'> {
   kind: 'entry';
 }
 
-export interface PassageHit {
+interface PassageHit {
   kind: 'summary' | 'memo' | 'caption';
   /** Unique among the hits of its kind. */
   id: string;

@@ -118,6 +118,12 @@ describe('search', () => {
     expect(await searchTexts(query)).toEqual(expected);
   });
 
+  it('finds a phrase across a line break', async () => {
+    await addMemo(TODAY, 'team\n\nmeeting');
+
+    expect(await searchTexts('team meeting')).toHaveLength(1);
+  });
+
   it('covers entries, summaries, memos and captions, newest day first', async () => {
     await addPhoto('2026-03-01', 'tea house');
     await addMemo('2026-07-18', 'green tea');
