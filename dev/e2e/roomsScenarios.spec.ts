@@ -7,8 +7,10 @@ const LUNCH = { text: 'Lunch', date: TUESDAY, startMin: 720, endMin: 840 };
 const MARCH = { now: '2027-03-08T18:00:00+09:00' };
 const MARCH_IN_NEW_YORK = { ...MARCH, timeZone: 'America/New_York' };
 
+const DAY_HEADING_POSITION = { x: 20, y: 5 };
+
 async function expectDayToList(phone, date, expectedText) {
-  await steps.getDayColumn(phone, date).click();
+  await steps.getDayColumn(phone, date).click({ position: DAY_HEADING_POSITION });
   await expect(steps.getSheet(phone)).toContainText(expectedText);
   await phone.getButton('Close').click();
 }

@@ -224,7 +224,7 @@ test.describe('the sharing notice', () => {
 
     await phone.getButton(/Edit details$/).click();
 
-    await expect(steps.getSheet(phone)).toContainText('Will be shared, with its title');
+    await expect(steps.getSheet(phone)).toContainText('it’s shared, with its title');
   });
 
   test('appears for an entry that has ended once it is copied to a coming day', async ({
@@ -238,7 +238,7 @@ test.describe('the sharing notice', () => {
     await phone.page.getByRole('checkbox', { name: 'Jan 13' }).click();
     await phone.getButton('Choose 1 day').click();
 
-    await expect(phone.page.getByText('Will be shared as a busy time')).toBeVisible();
+    await expect(phone.page.getByText('it’s shared as a busy time')).toBeVisible();
   });
 
   test('goes when the line becomes an all-day entry', async ({ phone }) => {

@@ -88,6 +88,14 @@ test('a slot that overlaps a private entry is marked and names it', async ({ pho
   await expect(steps.getSheet(phone)).toContainText('14:00 · Therapy');
 });
 
+test('pressing green time in the grid opens its slot', async ({ phone }) => {
+  await openRoomWithFriends(phone, 1);
+
+  await pressHour(phone, TUESDAY, 20);
+
+  await expect(steps.getSheet(phone)).toHaveText(/Tue, Jan 127–10 pm.*Add as an entry/);
+});
+
 test('a narrowed slot is added as an entry, and is then no longer free', async ({ phone }) => {
   await openRoomWithFriends(phone, 3);
   await phone.getButton('Tue, Jan 12, 7–10 pm').click();

@@ -11,6 +11,11 @@ const SHARE_TOPICS = ['rooms', 'entries', 'busyHours'] as const;
 const WEEK_TOPICS = [...SHARE_TOPICS, 'roomMembers'] as const;
 const STATUS_TOPICS = [...WEEK_TOPICS, 'roomSync'] as const;
 
+/** Only a selected result is structurally shared across query keys, which memoised rows rely on. */
+function keepUnchangedReferences<Data>(data: Data): Data {
+  return data;
+}
+
 /** For a result that depends on the time: it is read again each minute, with no loading state. */
 function useMinuteQuery<Data>(
   key: readonly unknown[],
@@ -21,6 +26,7 @@ function useMinuteQuery<Data>(
     queryKey: ['rooms', ...key, useCurrentMinute()],
     queryFn,
     placeholderData: keepPreviousData,
+    select: keepUnchangedReferences<Data>,
     meta: { topics },
   });
 }

@@ -47,7 +47,7 @@ function GridLines({ geometry, isLastDay }: Pick<DayPlotProps, 'geometry' | 'isL
 }
 
 export function DayPlot({ day, geometry, isLastDay, hasLanes, highlightedMemberId }: DayPlotProps) {
-  const { colors } = useTheme();
+  const { colors, isNight } = useTheme();
   const hatchId = useId();
   const { dayWidth, height } = geometry;
   const shapeProps = { geometry, hatchFill: `url(#${hatchId})` };
@@ -75,7 +75,8 @@ export function DayPlot({ day, geometry, isLastDay, hasLanes, highlightedMemberI
           width={dayWidth - 4}
           rx={Radii.mark}
           fill={colors.free}
-          stroke={colors.freeInk}
+          // At night the wash alone is too close to the paper.
+          stroke={isNight ? colors.freeInk : colors.free}
           strokeOpacity={0.25}
           {...toVerticalSpan(slot, geometry)}
         />

@@ -55,7 +55,7 @@ export function WeekGrid({ week, hasLanes, highlightedMemberId, onSelectDay }: W
   const formatDate = useFormatDate();
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_COMPACT_FONT_SCALE);
   const [size, setSize] = useState({ width: 0, height: 0 });
-  // Stays undefined when a screen reader activates a column, as there is no touch.
+  // Stays undefined when TalkBack or a keyboard activates a column, as there is no touch.
   const pressedMinute = useRef<number>(undefined);
 
   const axisWidth = AXIS_WIDTH * fontScale;
@@ -88,6 +88,8 @@ export function WeekGrid({ week, hasLanes, highlightedMemberId, onSelectDay }: W
               aria-label={t('rooms.grid.openDay', { day: formatDate(day.date, 'weekdayMonthDay') })}
               onPressIn={({ nativeEvent }) => recordTouch(nativeEvent.locationY)}
               onPress={() => selectDay(day.date)}
+              // VoiceOver would otherwise simulate a touch at the column's centre.
+              onAccessibilityTap={() => onSelectDay({ date: day.date })}
               style={{ width: geometry.dayWidth }}
             >
               <View aria-hidden style={styles.drawing}>

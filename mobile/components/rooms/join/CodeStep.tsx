@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { DiscardDialog, PrivacyNote } from '@/components/feedback';
-import { TextField } from '@/components/form';
+import { FieldError, TextField } from '@/components/form';
 import { AppText, Button, Screen, TopBar } from '@/components/ui';
 import { Spacing } from '@/constants/Layout';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
@@ -60,13 +60,24 @@ export function CodeStep({ lookup }: { lookup: LookupMutation }) {
     lookup.reset();
   }
 
+  // The problem sits by the button: below the field, a small screen would hide it.
   const footer = (
-    <Button
-      label={t('rooms.join.find')}
-      isDisabled={code.text.trim() === ''}
-      isBusy={lookup.isPending}
-      onPress={() => findRoom(code.text)}
-    />
+    <>
+      {problem && (
+        <View>
+          <FieldError message={problem.title} />
+          <AppText variant="note" style={styles.advice}>
+            {problem.advice}
+          </AppText>
+        </View>
+      )}
+      <Button
+        label={t('rooms.join.find')}
+        isDisabled={code.text.trim() === ''}
+        isBusy={lookup.isPending}
+        onPress={() => findRoom(code.text)}
+      />
+    </>
   );
 
   return (
@@ -84,14 +95,12 @@ export function CodeStep({ lookup }: { lookup: LookupMutation }) {
         multiline
         value={code.text}
         onChangeText={editText}
-        error={problem?.title}
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
         spellCheck={false}
         style={styles.input}
       />
-      {problem && <AppText variant="note">{problem.advice}</AppText>}
       <PrivacyNote>{t('rooms.join.privacy')}</PrivacyNote>
       <DiscardDialog guard={guard} />
     </Screen>
@@ -101,5 +110,6 @@ export function CodeStep({ lookup }: { lookup: LookupMutation }) {
 const styles = StyleSheet.create({
   sources: { gap: Spacing.sm, marginTop: Spacing.md, marginBottom: Spacing.side },
   introduction: { marginBottom: Spacing.sm },
+  advice: { marginTop: -Spacing.xs, marginBottom: Spacing.xs },
   input: { minHeight: 62, maxHeight: 148, paddingVertical: Spacing.sm, verticalAlign: 'top' },
 });

@@ -1,15 +1,10 @@
-/** A room that is sharing: its week, its state of synchronisation, and the sheets that they open. */
+/** A room that is sharing: its week and its state of synchronisation. */
 import { useRouter } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl } from 'react-native';
 import { QueryFallback } from '@/components/feedback';
-import type { DaySelection } from '@/components/rooms/day/daySections';
-import { DaySheet } from '@/components/rooms/day/DaySheet';
-import { WeekPlans } from '@/components/rooms/day/WeekPlans';
-import { FreeTimes } from '@/components/rooms/slots/FreeTimes';
 import { IconButton, PeriodStepper, Screen, TopBar } from '@/components/ui';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useRoomWeek } from '@/hooks/rooms/useRooms';
@@ -17,10 +12,9 @@ import { useRoomSync } from '@/hooks/rooms/useRoomSync';
 import { useWeekNavigation } from '@/hooks/rooms/useWeekNavigation';
 import type { RoomView } from '@/lib/domain/rooms/roomView';
 import { formatWeekRange } from '@/locales/roomLabels';
-import { ListTabs, type ListTab } from './ListTabs';
 import { RoomNotices } from './RoomNotices';
 import { RoomStatusLine } from './RoomStatusLine';
-import { WeekOverlay } from './WeekOverlay';
+import { WeekView } from './WeekView';
 
 interface ActiveRoomProps {
   room: RoomView;
@@ -34,10 +28,6 @@ export function ActiveRoom({ room, onOpenPreview }: ActiveRoomProps) {
   const refresh = useRoomSync(room.id);
   const { weekStart, isFirst, isLast, stepWeek } = useWeekNavigation();
   const weekQuery = useRoomWeek(room.id, weekStart);
-  const [selection, setSelection] = useState<DaySelection | null>(null);
-  const [listTab, setListTab] = useState<ListTab>('freeTimes');
-  const week = weekQuery.data;
-  const selectedDay = week?.days.find(({ date }) => date === selection?.date);
   const openInvite = () => router.navigate(`/rooms/${room.id}/invite`);
 
   const header = (
@@ -61,42 +51,22 @@ export function ActiveRoom({ room, onOpenPreview }: ActiveRoomProps) {
   );
 
   return (
-    <>
-      <Screen header={header} refreshControl={refreshControl}>
-        <RoomNotices room={room} onOpenPreview={onOpenPreview} onOpenInvite={openInvite} />
-        <PeriodStepper
-          label={formatWeekRange(weekStart, i18n)}
-          previousLabel={t('rooms.week.previous')}
-          nextLabel={t('rooms.week.next')}
-          isFirst={isFirst}
-          isLast={isLast}
-          onStep={stepWeek}
-        />
-        {week ? (
-          <>
-            <WeekOverlay
-              roomId={room.id}
-              week={week}
-              members={room.members}
-              hasUnsentChange={room.hasUnsentChange}
-              onSelectDay={setSelection}
-            />
-            {room.kind === 'partner' && <ListTabs value={listTab} onChange={setListTab} />}
-            {listTab === 'plans' ? (
-              <WeekPlans days={week.days} onSelectDay={setSelection} />
-            ) : (
-              <FreeTimes roomId={room.id} roomName={room.name} week={week} />
-            )}
-          </>
-        ) : (
-          <QueryFallback query={weekQuery} />
-        )}
-        <RoomStatusLine room={room} onOpenPreview={onOpenPreview} {...refresh} />
-      </Screen>
-
-      {selectedDay && (
-        <DaySheet day={selectedDay} minute={selection?.minute} onClose={() => setSelection(null)} />
+    <Screen header={header} refreshControl={refreshControl}>
+      <RoomNotices room={room} onOpenPreview={onOpenPreview} onOpenInvite={openInvite} />
+      <PeriodStepper
+        label={formatWeekRange(weekStart, i18n)}
+        previousLabel={t('rooms.week.previous')}
+        nextLabel={t('rooms.week.next')}
+        isFirst={isFirst}
+        isLast={isLast}
+        onStep={stepWeek}
+      />
+      {weekQuery.data ? (
+        <WeekView room={room} week={weekQuery.data} />
+      ) : (
+        <QueryFallback query={weekQuery} />
       )}
-    </>
+      <RoomStatusLine room={room} onOpenPreview={onOpenPreview} {...refresh} />
+    </Screen>
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MemberAvatar } from '@/components/rooms/MemberAvatar';
 import { AppText, Icon, Touchable } from '@/components/ui';
-import { Radii, Sizes, Spacing } from '@/constants/Layout';
+import { Sizes, Spacing } from '@/constants/Layout';
 import { FontFamilies } from '@/constants/Type';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useCurrentMinute } from '@/hooks/useClock';
@@ -42,7 +42,7 @@ export function MemberChip({ member, isWaiting, ...pressHandlers }: MemberChipPr
     >
       <MemberAvatar member={member} isOutlined={!isCounted} />
       <View style={styles.texts}>
-        <AppText variant="label" color={isCounted ? 'ink' : 'faded'} numberOfLines={1}>
+        <AppText variant="label" color={isCounted ? 'ink' : 'faded'} numberOfLines={2}>
           {name}
         </AppText>
         <View style={styles.status}>
@@ -66,7 +66,7 @@ const styles = StyleSheet.create({
     gap: 6,
     paddingLeft: Spacing.sm,
     paddingRight: Spacing.sm + 2,
-    borderRadius: Radii.pill,
+    borderRadius: Sizes.touch / 2,
     borderWidth: Sizes.hairline,
   },
   countedOut: { borderStyle: 'dashed' },

@@ -51,6 +51,15 @@ export function listSlotGroups(week: RoomWeek): SlotGroup[] {
     .filter(({ days }) => days.length > 0);
 }
 
+/** The green slot that is drawn at `minute` of `date`, if any. */
+export function findChoiceAt(week: RoomWeek, date: DayKey, minute: number): SlotChoice | null {
+  const { attendance, days } = buildGroup(week, null, (day) => day.slots);
+  const slot = days
+    .find((day) => day.date === date)
+    ?.slots.find(({ startMin, endMin }) => startMin <= minute && minute < endMin);
+  return slot ? { slot, attendance } : null;
+}
+
 /** What a fetch has left of `choice`; null when none of it suits the same members any longer. */
 export function findRemainingChoice(week: RoomWeek, choice: SlotChoice): SlotChoice | null {
   const suitsSameMembers = ({ attendance }: SlotGroup) =>

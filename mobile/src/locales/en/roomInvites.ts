@@ -52,7 +52,7 @@ export const roomInvites = {
     stopScan: 'Stop scanning',
     paste: 'Paste the invite',
     find: 'Find the room',
-    privacy: 'Looking up a room shares neither your name nor your plans.',
+    privacy: 'Your name and plans aren’t sent in this step.',
     cameraDenied:
       'Galpi isn’t allowed to use the camera. Allow it in the phone’s settings, or paste the invite instead.',
     cameraFailed: 'The camera didn’t start. Try again, or paste the invite instead.',

@@ -53,13 +53,14 @@ export const roomSharing = {
     notShared: 'Not shared',
     busyOnly: {
       label: 'Shared',
-      now: 'Will be shared as a busy time, without its title',
-      later: 'Will be shared as a busy time, without its title, once within {{dayCount}} days',
+      now: 'While off, it’s shared as a busy time, with no title',
+      later: 'While off, it’s shared as a busy time, with no title, once within {{dayCount}} days',
     },
     withTitle: {
       label: 'Shared with title',
-      now: 'Will be shared, with its title in partner rooms',
-      later: 'Will be shared once within {{dayCount}} days, with its title in partner rooms',
+      now: 'While off, it’s shared, with its title in partner rooms',
+      later:
+        'While off, it’s shared once within {{dayCount}} days, with its title in partner rooms',
     },
   },
 };

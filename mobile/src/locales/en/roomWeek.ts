@@ -43,7 +43,7 @@ export const roomWeek = {
     add: 'Add as an entry',
     copy: 'Copy for a chat',
     chatText: '{{day}}, {{time}} · {{roomName}}',
-    chatHint: 'The others can paste the copied line into Galpi to add it too.',
+    chatHint: 'Others can paste the copied line into their Galpi.',
     added: 'Added to your calendar',
   },
   missing: {

@@ -51,13 +51,13 @@ export const roomSharing: Translation<typeof english> = {
     notShared: '나만 보기',
     busyOnly: {
       label: '공유됨',
-      now: '제목 없이 바쁜 시간으로 공유돼요',
-      later: '{{dayCount}}일 안으로 다가오면 제목 없이 바쁜 시간으로 공유돼요',
+      now: '꺼 두면 제목 없이 바쁜 시간으로 공유돼요',
+      later: '꺼 두면 {{dayCount}}일 전부터 제목 없이 바쁜 시간으로 공유돼요',
     },
     withTitle: {
       label: '제목까지 공유됨',
-      now: '공유돼요. 연인 방에는 제목도 보여요',
-      later: '{{dayCount}}일 안으로 다가오면 공유돼요. 연인 방에는 제목도 보여요',
+      now: '꺼 두면 공유돼요. 연인 방에는 제목도 보여요',
+      later: '꺼 두면 {{dayCount}}일 전부터 공유돼요. 연인 방에는 제목도 보여요',
     },
   },
 };
