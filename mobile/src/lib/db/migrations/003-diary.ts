@@ -37,6 +37,7 @@ export const DIARY_MIGRATION = `
     created_at INTEGER NOT NULL
   ) STRICT;
 
-  CREATE INDEX entries_search ON entries (date, search_text);
-  CREATE INDEX photos_search ON photos (date, search_text);
+  -- Descending, so that a count from a given day backwards has no end bound to check on each row.
+  CREATE INDEX entries_search ON entries (date DESC, search_text);
+  CREATE INDEX photos_search ON photos (date DESC, search_text);
 `;
