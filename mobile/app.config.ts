@@ -63,6 +63,7 @@ const config: ExpoConfig = {
     './plugins/withMinimalPermissions',
     './plugins/withDataExtractionRules',
     './plugins/withToneThemes',
+    './plugins/withLatestIntent',
     './plugins/withWidgetLibraryPatch',
     './plugins/withWidgetRefresh',
     './plugins/withWidgetPicker',

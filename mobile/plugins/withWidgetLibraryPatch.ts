@@ -16,22 +16,46 @@ import {
 
 const LIBRARY = 'react-native-android-widget';
 const PATCHED_DIRECTORY = `patched/${LIBRARY}`;
-const PATCHED_FILE = 'com/reactnativeandroidwidget/RNWidget.java';
+const JAVA_PACKAGE_DIRECTORY = 'com/reactnativeandroidwidget';
 
-const REPLACEMENTS: [original: string, replacement: string][] = [
+interface Replacement {
+  fileName: string;
+  original: string;
+  replacement: string;
+  expectedCount?: number;
+}
+
+const REPLACEMENTS: Replacement[] = [
   // The bitmap goes to the launcher inside the RemoteViews, so no file or provider holds it.
-  ['Uri bitmapUri = saveBitmapToDisk(widgetId, "light", bitmap);', ''],
-  [
-    'setImageViewUri(R.id.rn_widget_image_light, bitmapUri)',
-    'setImageViewBitmap(R.id.rn_widget_image_light, bitmap)',
-  ],
-  [
-    'setImageViewUri(R.id.rn_widget_image_dark, bitmapUri)',
-    'setImageViewBitmap(R.id.rn_widget_image_dark, bitmap)',
-  ],
+  {
+    fileName: 'RNWidget.java',
+    original: 'Uri bitmapUri = saveBitmapToDisk(widgetId, "light", bitmap);',
+    replacement: '',
+  },
+  ...['light', 'dark'].map((mode) => ({
+    fileName: 'RNWidget.java',
+    original: `setImageViewUri(R.id.rn_widget_image_${mode}, bitmapUri)`,
+    replacement: `setImageViewBitmap(R.id.rn_widget_image_${mode}, bitmap)`,
+  })),
   // With the time as request code, click targets made in one millisecond cancel each other.
-  ['(int) System.currentTimeMillis()', '(id + "/" + clickableView.getId()).hashCode()'],
-  ['PendingIntent.FLAG_CANCEL_CURRENT', 'PendingIntent.FLAG_UPDATE_CURRENT'],
+  {
+    fileName: 'RNWidget.java',
+    original: '(int) System.currentTimeMillis()',
+    replacement: '(id + "/" + clickableView.getId()).hashCode()',
+  },
+  {
+    fileName: 'RNWidget.java',
+    original: 'PendingIntent.FLAG_CANCEL_CURRENT',
+    replacement: 'PendingIntent.FLAG_UPDATE_CURRENT',
+  },
+  // A phone's launcher is in portrait, also when a redraw happens behind an app in landscape.
+  {
+    fileName: 'RNWidgetUtil.java',
+    original: '== ORIENTATION_PORTRAIT;',
+    replacement:
+      '== ORIENTATION_PORTRAIT || context.getResources().getConfiguration().smallestScreenWidthDp < 600;',
+    expectedCount: 2,
+  },
 ];
 
 // Runs when the library applies the Android plugin, before it appends its other source directories.
@@ -41,17 +65,19 @@ const GRADLE_SNIPPET = `project(':${LIBRARY}') { library ->
   }
 }`;
 
-function patchSource(source: string): string {
-  for (const [original, replacement] of REPLACEMENTS) {
-    const matchCount = source.split(original).length - 1;
-    if (matchCount !== 1) {
-      throw new Error(
-        `Expected 1 match of \`${original}\` in ${LIBRARY}'s ${PATCHED_FILE}, found ${matchCount}. Update REPLACEMENTS for the installed version.`,
-      );
-    }
-    source = source.replace(original, replacement);
+async function applyReplacement(
+  sourceDirectory: string,
+  { fileName, original, replacement, expectedCount = 1 }: Replacement,
+): Promise<void> {
+  const path = join(sourceDirectory, JAVA_PACKAGE_DIRECTORY, fileName);
+  const source = await readFile(path, 'utf8');
+  const matchCount = source.split(original).length - 1;
+  if (matchCount !== expectedCount) {
+    throw new Error(
+      `Expected ${expectedCount} of \`${original}\` in ${LIBRARY}'s ${fileName}, found ${matchCount}. Update REPLACEMENTS for the installed version.`,
+    );
   }
-  return source;
+  await writeFile(path, source.replaceAll(original, replacement));
 }
 
 const withPatchedSources: ConfigPlugin = (config) =>
@@ -63,8 +89,7 @@ const withPatchedSources: ConfigPlugin = (config) =>
       await cp(join(libraryDirectory, 'android/src/main/java'), outputDirectory, {
         recursive: true,
       });
-      const path = join(outputDirectory, PATCHED_FILE);
-      await writeFile(path, patchSource(await readFile(path, 'utf8')));
+      for (const replacement of REPLACEMENTS) await applyReplacement(outputDirectory, replacement);
       return mod;
     },
   ]);

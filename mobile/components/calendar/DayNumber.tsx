@@ -12,8 +12,9 @@ interface DayNumberProps {
 
 export function DayNumber({ day, mark }: DayNumberProps) {
   const { colors } = useTheme();
+  // Android drops the radius of a flattened view that later gains a background.
   return (
-    <View style={[styles.circle, mark && { backgroundColor: colors[mark] }]}>
+    <View collapsable={false} style={[styles.circle, mark && { backgroundColor: colors[mark] }]}>
       <AppText
         variant="entry"
         color={mark === 'accent' ? 'onAccent' : 'ink'}

@@ -1,6 +1,7 @@
 /** A centred dialog that is open for as long as it is mounted. */
 import type { ReactNode } from 'react';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/ui';
 import { Radii, Spacing } from '@/constants/Layout';
 import { useTheme } from '@/contexts/ThemeContext';
@@ -16,6 +17,7 @@ export interface DialogProps {
 
 export function Dialog({ title, body, onCancel, children }: DialogProps) {
   const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
   return (
     <Modal
       transparent
@@ -28,8 +30,14 @@ export function Dialog({ title, body, onCancel, children }: DialogProps) {
         style={{ backgroundColor: colors.scrim }}
         contentContainerStyle={styles.scrim}
         bounces={false}
+        keyboardShouldPersistTaps="handled"
       >
-        <View style={[styles.dialog, { backgroundColor: colors.sheet }]}>
+        <View
+          style={[
+            styles.dialog,
+            { backgroundColor: colors.sheet, marginTop: insets.top, marginBottom: insets.bottom },
+          ]}
+        >
           <AppText role="heading" variant="heading">
             {title}
           </AppText>

@@ -5,6 +5,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { AppText, Icon, Touchable } from '@/components/ui';
 import { Radii, Sizes, Spacing } from '@/constants/Layout';
 import { useTheme } from '@/contexts/ThemeContext';
+import { useIosAnnouncement } from '@/hooks/useIosAnnouncement';
 
 interface NoticeProps {
   message: string;
@@ -17,6 +18,7 @@ interface NoticeProps {
 
 export function Notice({ message, icon = Info, isAlert = false, action, style }: NoticeProps) {
   const { colors } = useTheme();
+  useIosAnnouncement(isAlert ? message : undefined);
   return (
     <View
       role={isAlert ? 'alert' : undefined}

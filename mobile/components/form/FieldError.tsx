@@ -2,8 +2,10 @@
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui';
 import { Spacing } from '@/constants/Layout';
+import { useIosAnnouncement } from '@/hooks/useIosAnnouncement';
 
 export function FieldError({ message }: { message: string | undefined }) {
+  useIosAnnouncement(message);
   if (!message) return null;
   return (
     <AppText role="alert" aria-live="polite" variant="note" color="danger" style={styles.message}>

@@ -1,12 +1,15 @@
 /** A bottom sheet that is open for as long as it is mounted. */
 import { useEffect, useRef, type ReactNode } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { Modal, Platform, StyleSheet, View } from 'react-native';
 import ActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actions-sheet';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 import { Radii, Spacing } from '@/constants/Layout';
 import { useTheme } from '@/contexts/ThemeContext';
 import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
+
+// On iOS, a modal route can open only after a dismissal that is animated.
+const MODAL_ANIMATION = Platform.OS === 'ios' ? 'fade' : 'none';
 
 interface SheetProps extends SheetHeaderProps {
   children: ReactNode;
@@ -37,11 +40,14 @@ export function Sheet({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={headerProps.title}
+      animationType={MODAL_ANIMATION}
       onRequestClose={closeSheet}
     >
       <GestureHandlerRootView>
         <ActionSheet
           isModal={false}
+          // The library's back handler outlives an unmounted sheet and would swallow the next press.
+          closeOnPressBack={false}
           ref={sheetRef}
           onClose={onClose}
           animated={!isMotionReduced}

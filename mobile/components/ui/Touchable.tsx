@@ -1,5 +1,6 @@
 /** The base of every control: it has a role and shows that it is pressed. */
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -13,9 +14,11 @@ interface TouchableProps extends Omit<PressableProps, 'style'> {
 }
 
 export function Touchable({ role = 'button', style, ...pressableProps }: TouchableProps) {
+  // iOS has no trait for a tab, so VoiceOver would not call it a control.
+  const nativeRole = role === 'tab' && Platform.OS === 'ios' ? 'button' : role;
   return (
     <Pressable
-      role={role}
+      role={nativeRole}
       style={({ pressed }) => [style, pressed && styles.pressed]}
       {...pressableProps}
     />

@@ -212,3 +212,9 @@ describe('identity', () => {
     expect(expoModules.map((module) => module.packageName)).toContain('splash-theme');
   });
 });
+
+test('the activity stores a link that arrives after process death', () => {
+  const source = project.readText('app/src/main/java/app/galpi/diary/MainActivity.kt');
+
+  expect(source).toMatch(/class MainActivity[^}]+override fun onNewIntent[^}]+setIntent\(intent\)/);
+});

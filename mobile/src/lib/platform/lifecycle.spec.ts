@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 import { appLifecycle, reloadOnTimeZoneChange } from './lifecycle';
 
 jest.mock('expo', () => ({ reloadAppAsync: jest.fn() }));
+jest.mock('expo-linking', () => ({ clearInitialURL: jest.fn() }));
 jest.mock('expo-localization', () => ({ getCalendars: jest.fn() }));
 
 beforeEach(() => jest.clearAllMocks());

@@ -1,5 +1,6 @@
 /** Foreground and background events. */
 import { reloadAppAsync } from 'expo';
+import { clearInitialURL } from 'expo-linking';
 import { getCalendars } from 'expo-localization';
 import { AppState, type AppStateStatus } from 'react-native';
 import type { AppLifecycle, Unsubscribe } from '@/lib/ports/device';
@@ -20,6 +21,8 @@ export const appLifecycle: AppLifecycle = {
 /** Hermes may keep the zone it started in, so local times are right again only after a reload. */
 export function reloadOnTimeZoneChange(): void {
   const launchTimeZone = getCalendars()[0].timeZone;
+  // A reload would otherwise open the last widget link again.
+  subscribeToStates(['background'], clearInitialURL);
   appLifecycle.onForeground(() => {
     if (getCalendars()[0].timeZone !== launchTimeZone) void reloadAppAsync('Time zone changed');
   });

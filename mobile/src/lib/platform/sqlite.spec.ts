@@ -17,3 +17,12 @@ test('a delete waits until the last connection has closed', async () => {
   await deletion;
   expect(deleteDatabaseAsync).toHaveBeenCalledWith('galpi.db');
 });
+
+test('text after a NUL character is kept', async () => {
+  const connection = await sqliteDatabaseFile.open();
+
+  const rows = await connection.executeQuery('SELECT ?', ['before\0 after']);
+
+  expect(rows).toEqual([['before after']]);
+  await connection.close();
+});

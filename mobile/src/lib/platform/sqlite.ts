@@ -10,6 +10,11 @@ const MAX_CONNECTION_COUNT = 8;
 // A connection holds one permit, and a delete waits for all of them.
 const connectionPermits = new Semaphore(MAX_CONNECTION_COUNT);
 
+/** On iOS, expo-sqlite would cut text off at a NUL character. */
+function removeNul(value: SqlValue): SqlValue {
+  return typeof value === 'string' ? value.replaceAll('\0', '') : value;
+}
+
 async function executeQuery(
   database: SQLiteDatabase,
   sql: string,
@@ -17,7 +22,9 @@ async function executeQuery(
 ): Promise<SqlValue[][]> {
   const statement = await database.prepareAsync(sql);
   try {
-    const result = await statement.executeForRawResultAsync<Record<string, SqlValue>>(params);
+    const result = await statement.executeForRawResultAsync<Record<string, SqlValue>>(
+      params.map(removeNul),
+    );
     return await result.getAllAsync();
   } finally {
     await statement.finalizeAsync();
