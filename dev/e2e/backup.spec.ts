@@ -85,6 +85,20 @@ test('Cancel stops an export, and none is recorded', async ({ phone }) => {
   await expect(phone.page.getByText('No backup yet')).toBeVisible();
 });
 
+test('an export says how many photos it could not read', async ({ phone }) => {
+  await addPhotos(phone, 2);
+  const [{ fileName }] = await listPhotos(phone);
+  await phone.page.evaluate(
+    (path) => window.galpi.services.context.platform.files.remove(path),
+    `documents/photos/initial/${fileName}`,
+  );
+  await openBackupScreen(phone);
+
+  await downloadBackup(phone);
+
+  await expect(phone.page.getByRole('alert')).toContainText('1 photo couldn’t be read');
+});
+
 test('a restore shows the backup beside what it will replace', async ({ phone }) => {
   await pickBackup(phone, await exportThenAddEntry(phone));
 

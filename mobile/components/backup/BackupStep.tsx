@@ -25,7 +25,10 @@ export function BackupStep({ title, body, footer, children }: BackupStepProps) {
         </AppText>
         <AppText color="faded">{body}</AppText>
       </View>
-      <View style={styles.details}>{children}</View>
+      {/* Focusable, so that a hardware keyboard can scroll to the details. */}
+      <View tabIndex={0} style={styles.details}>
+        {children}
+      </View>
     </Screen>
   );
 }

@@ -88,6 +88,6 @@ export function ExportFlow({ job, share, startExport }: BackupExport) {
 }
 
 const styles = StyleSheet.create({
-  file: { flexDirection: 'row', alignItems: 'center', gap: Spacing.lg },
+  file: { flexDirection: 'row', alignItems: 'center', gap: Spacing.md, padding: Spacing.lg },
   fileTexts: { flex: 1 },
 });

@@ -1,6 +1,6 @@
 /** A row that names a work and its licence, and opens the licence's full text. */
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { FormRow } from '@/components/form';
 import { AppText, Rule, Sheet } from '@/components/ui';
 import { Spacing } from '@/constants/Layout';
@@ -21,11 +21,14 @@ export function LicenseRow({ name, license, paragraphIndexes }: LicenseRowProps)
       {isOpen && (
         <Sheet title={name} onClose={() => setIsOpen(false)}>
           <Rule />
-          {paragraphIndexes.map((paragraphIndex, position) => (
-            <AppText key={position} variant="note" style={styles.paragraph}>
-              {licenses.paragraphs[paragraphIndex]}
-            </AppText>
-          ))}
+          {/* Focusable, so that a hardware keyboard can scroll text that holds no control. */}
+          <View tabIndex={0}>
+            {paragraphIndexes.map((paragraphIndex, position) => (
+              <AppText key={position} variant="note" style={styles.paragraph}>
+                {licenses.paragraphs[paragraphIndex]}
+              </AppText>
+            ))}
+          </View>
         </Sheet>
       )}
     </>

@@ -69,11 +69,13 @@ const styles = StyleSheet.create({
     borderRadius: Radii.control,
     borderWidth: Sizes.hairline,
   },
+  // The tick moves below a name that needs the whole width.
   caption: {
     flexDirection: 'row',
+    flexWrap: 'wrap-reverse',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: Spacing.xs,
+    columnGap: Spacing.xs,
   },
   name: { flexShrink: 1, textAlign: 'center' },
 });
