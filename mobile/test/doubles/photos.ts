@@ -32,7 +32,11 @@ export function createPhotoDoubles(): PhotoDoubles {
 
   function copySelection(files: LibraryFile[]): Promise<PickedPhoto[]> {
     return Promise.all(
-      files.map(async ({ name, content }) => ({ name, uri: await writeTemporaryFile(content) })),
+      files.map(async ({ name, content }) => ({
+        name,
+        pixelCount: 1,
+        uri: await writeTemporaryFile(content),
+      })),
     );
   }
 

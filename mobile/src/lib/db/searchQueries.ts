@@ -1,5 +1,5 @@
 /** Substring search over the `search_text` columns. A page and its count read each row once. */
-import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import { addDays, type DayKey } from '@/lib/domain/days';
 import type { SearchHit, SearchPage } from '@/lib/domain/diary/search';
 import type { Session } from './database';
@@ -19,31 +19,29 @@ interface SearchRequest {
 
 interface SearchSource {
   table: RecordTable;
-  listHits: (session: Session, condition: SQL | undefined) => Promise<SearchHit[]>;
+  listHits: (session: Session, condition: SQL) => Promise<SearchHit[]>;
 }
 
-async function listSummaryHits(session: Session, condition?: SQL): Promise<SearchHit[]> {
+const FIRST_PHOTO_OF_SUMMARY_DAY = sql<string | null>`(
+  SELECT file_name FROM photos WHERE photos.date = day_summaries.date ORDER BY taken_at LIMIT 1
+)`;
+
+async function listSummaryHits(session: Session, condition: SQL): Promise<SearchHit[]> {
   const { date, text } = summaryTable;
-  const firstPhoto = session
-    .select({ fileName: photoTable.fileName })
-    .from(photoTable)
-    .where(eq(photoTable.date, date))
-    .orderBy(photoTable.takenAt)
-    .limit(1);
   const rows = await session
-    .select({ date, text, fileName: sql<string | null>`${firstPhoto}` })
+    .select({ date, text, fileName: FIRST_PHOTO_OF_SUMMARY_DAY })
     .from(summaryTable)
     .where(condition);
   return rows.map((row) => ({ ...row, kind: 'summary', id: row.date }));
 }
 
-async function listMemoHits(session: Session, condition?: SQL): Promise<SearchHit[]> {
+async function listMemoHits(session: Session, condition: SQL): Promise<SearchHit[]> {
   const { date, text } = memoTable;
   const rows = await session.select({ date, text }).from(memoTable).where(condition);
   return rows.map((row) => ({ ...row, kind: 'memo', id: row.date, fileName: null }));
 }
 
-async function listEntryHits(session: Session, condition?: SQL): Promise<SearchHit[]> {
+async function listEntryHits(session: Session, condition: SQL): Promise<SearchHit[]> {
   const { id, date, text, startMin, endMin, done, createdAt } = entryTable;
   const rows = await session
     .select({ id, date, text, startMin, endMin, done })
@@ -53,7 +51,7 @@ async function listEntryHits(session: Session, condition?: SQL): Promise<SearchH
   return rows.map((row) => ({ ...row, kind: 'entry' }));
 }
 
-async function listCaptionHits(session: Session, condition?: SQL): Promise<SearchHit[]> {
+async function listCaptionHits(session: Session, condition: SQL): Promise<SearchHit[]> {
   const { id, date, caption, fileName, takenAt } = photoTable;
   const rows = await session
     .select({ id, date, text: caption, fileName })
@@ -105,10 +103,10 @@ export async function searchRecords(session: Session, request: SearchRequest): P
   const pageDays = [...new Set(hitDates.sort().reverse().slice(0, request.pageSize))];
 
   const hits: SearchHit[] = [];
-  for (const { table, dates, listHits } of scans) {
+  for (const { dates, listHits } of scans) {
     const days = pageDays.filter((day) => dates.includes(day));
     if (days.length === 0) continue;
-    const condition = and(inArray(table.date, days), containsTerm(request.term));
+    const condition = sql`date IN ${days} AND ${containsTerm(request.term)}`;
     hits.push(...(await listHits(session, condition)));
   }
 

@@ -5,6 +5,7 @@ export interface PickedPhoto {
   uri: string;
   /** The original's file name, when the system reveals it. */
   name: string | null;
+  pixelCount: number;
 }
 
 export interface JpegOptions {
@@ -12,6 +13,8 @@ export interface JpegOptions {
   maxEdge: number;
   /** From 0 to 1. */
   quality: number;
+  /** When known, it lets the encoder avoid decoding a very large source at full size. */
+  sourcePixelCount?: number;
 }
 
 export class ImageDecodeError extends Error {
@@ -25,7 +28,7 @@ export class ImageDecodeError extends Error {
 export interface PhotoPorts {
   /** Resolves to an empty list when the picker is cancelled. */
   pickPhotos(maxCount: number): Promise<PickedPhoto[]>;
-  /** Returns, once, the photos that were picked while Android had destroyed the app. */
+  /** Returns, once, the photos that were picked while Android had destroyed the app's activity. */
   takePendingPhotos(): Promise<PickedPhoto[]>;
   /**
    * Writes an upright JPEG with no metadata to a temporary file and returns its URI.

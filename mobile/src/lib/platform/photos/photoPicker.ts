@@ -7,7 +7,11 @@ import {
 import type { PickedPhoto } from '@/lib/ports/photos';
 
 function toPickedPhotos({ assets }: ImagePickerResult): PickedPhoto[] {
-  return (assets ?? []).map(({ uri, fileName }) => ({ uri, name: fileName ?? null }));
+  return (assets ?? []).map(({ uri, fileName, width, height }) => ({
+    uri,
+    name: fileName ?? null,
+    pixelCount: width * height,
+  }));
 }
 
 export async function pickPhotos(maxCount: number): Promise<PickedPhoto[]> {

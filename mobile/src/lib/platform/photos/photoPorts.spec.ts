@@ -1,4 +1,5 @@
 import { File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 import { ImageDecodeError } from '@/lib/ports/photos';
 
 const nativePicker = { launchImageLibraryAsync: jest.fn(), getPendingResultAsync: jest.fn() };
@@ -12,11 +13,14 @@ const ports = require('.').createPhotoPorts();
 describe('the picker', () => {
   const SELECTION = {
     canceled: false,
-    assets: [{ uri: 'file:///a.heic', fileName: 'IMG_1.HEIC' }, { uri: 'file:///b.jpg' }],
+    assets: [
+      { uri: 'file:///a.heic', fileName: 'IMG_1.HEIC', width: 4000, height: 3000 },
+      { uri: 'file:///b.jpg', width: 0, height: 0 },
+    ],
   };
   const EXPECTED_PHOTOS = [
-    { uri: 'file:///a.heic', name: 'IMG_1.HEIC' },
-    { uri: 'file:///b.jpg', name: null },
+    { uri: 'file:///a.heic', name: 'IMG_1.HEIC', pixelCount: 12_000_000 },
+    { uri: 'file:///b.jpg', name: null, pixelCount: 0 },
   ];
 
   it('asks for several unprocessed images and returns them with their names', async () => {
@@ -54,7 +58,8 @@ describe('the picker', () => {
 });
 
 describe('the encoder', () => {
-  const encodeJpeg = () => ports.encodeJpeg('file:///a.heic', { maxEdge: 2560, quality: 0.85 });
+  const encodeJpeg = (sourcePixelCount) =>
+    ports.encodeJpeg('file:///a.heic', { maxEdge: 2560, quality: 0.85, sourcePixelCount });
 
   function mockDecodedImage(width, height) {
     const saveAsync = jest.fn(async () => ({ uri: 'file:///encoded.jpg' }));
@@ -98,6 +103,30 @@ describe('the encoder', () => {
 
     expect(image.release).toHaveBeenCalledTimes(2);
     expect(context.release).toHaveBeenCalledTimes(1);
+  });
+
+  describe('with a 200 MP source', () => {
+    const downsampledImage = { release: jest.fn() };
+
+    beforeAll(async () => {
+      mockDecodedImage(2560, 1920);
+      jest.spyOn(Image, 'loadAsync').mockResolvedValue(downsampledImage);
+      jest.spyOn(Image, 'clearDiskCache').mockResolvedValue(true);
+      await encodeJpeg(200_000_000);
+    });
+
+    it('decodes at the target size', () => {
+      expect(Image.loadAsync).toHaveBeenCalledWith('file:///a.heic', {
+        maxWidth: 2560,
+        maxHeight: 2560,
+      });
+      expect(nativeManipulator.manipulate).toHaveBeenLastCalledWith(downsampledImage);
+    });
+
+    it('releases the bitmap and clears the disk cache of the loader', () => {
+      expect(downsampledImage.release).toHaveBeenCalled();
+      expect(Image.clearDiskCache).toHaveBeenCalled();
+    });
   });
 });
 

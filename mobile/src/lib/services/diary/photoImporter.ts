@@ -8,7 +8,7 @@ import type { ServiceContext } from '@/lib/services/context';
 import { discardTemporaryFile } from './photoFiles';
 import type { PhotoService } from './photoService';
 
-/** Holds the day that the open picker is for, in case Android destroys the app behind it. */
+/** Holds the day that the open picker is for, in case Android destroys the activity behind it. */
 const PICKER_DATE_KEY = 'galpi.photoPickerDate';
 
 export interface ImportFailure {
@@ -41,10 +41,10 @@ export function createPhotoImporter({ platform }: ServiceContext, photos: PhotoS
   async function importSelection(date: DayKey, selection: PickedPhoto[]): Promise<void> {
     const totalCount = selection.length;
     const failures: ImportFailure[] = [];
-    for (const [index, { uri, name }] of selection.entries()) {
+    for (const [index, { uri, name, pixelCount }] of selection.entries()) {
       setStatus(date, { totalCount, finishedCount: index, failures: [] });
       try {
-        await queue.runExclusive(() => photos.addPhoto(date, uri));
+        await queue.runExclusive(() => photos.addPhoto(date, uri, pixelCount));
       } catch (error) {
         logger.logError('import photo', error);
         const cause = error instanceof ImageDecodeError ? 'unreadable' : 'storage';

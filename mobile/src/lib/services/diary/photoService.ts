@@ -33,11 +33,18 @@ export function createPhotoService(
   }
 
   /** Stores an upright copy of the image at `sourceUri`, without its metadata. */
-  async function addPhoto(date: DayKey, sourceUri: string): Promise<Photo> {
+  async function addPhoto(
+    date: DayKey,
+    sourceUri: string,
+    sourcePixelCount?: number,
+  ): Promise<Photo> {
     const id = random.generateId();
     const photo = { id, date, fileName: `${id}.jpg`, takenAt: clock.now(), caption: null };
-    await withTemporaryJpeg(platform, sourceUri, PHOTO_OPTIONS, (jpegUri) =>
-      storePhoto(photo, jpegUri),
+    await withTemporaryJpeg(
+      platform,
+      sourceUri,
+      { ...PHOTO_OPTIONS, sourcePixelCount },
+      (jpegUri) => storePhoto(photo, jpegUri),
     );
     await thumbnails.resolveUri(photo.fileName);
     return photo;

@@ -109,7 +109,7 @@ describe('importing', () => {
     expect(listStoredFiles()).toEqual([]);
   });
 
-  it('adds a selection to its day after Android destroyed the app behind the picker', async () => {
+  it('adds a selection to its day after Android destroyed the activity behind the picker', async () => {
     await new Promise((resolve) => {
       phone.platform.photos.pickPhotos = () => new Promise(() => resolve());
       getDiary().photoImporter.importFromPicker(DATE);
