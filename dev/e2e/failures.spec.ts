@@ -35,3 +35,16 @@ test('a link to a day that does not exist leads back to Today', async ({ phone }
 
   await expect(phone.page.getByRole('heading', { name: 'January 11' })).toBeVisible();
 });
+
+test('a tick that cannot be saved is taken back, with a message', async ({ phone }) => {
+  const checkbox = phone.page.getByRole('checkbox', { name: 'Done: 장보기' });
+  await phone.submitLine('장보기');
+  await phone.runSql(
+    "CREATE TRIGGER fail BEFORE UPDATE ON entries BEGIN SELECT RAISE(FAIL, 'full'); END",
+  );
+
+  await checkbox.click();
+
+  await expect(phone.page.getByRole('status')).toContainText('That couldn’t be saved');
+  await expect(checkbox).not.toBeChecked();
+});

@@ -7,10 +7,14 @@ import { groupByDate } from '@/lib/domain/monthGrid';
 
 const meta = { topics: ['entries'] } as const;
 
+export function getDayEntriesKey(date: DayKey) {
+  return ['entries', 'day', date];
+}
+
 export function useDayEntries(date: DayKey) {
   const { entries } = useServices();
   return useQuery({
-    queryKey: ['entries', 'day', date],
+    queryKey: getDayEntriesKey(date),
     queryFn: () => entries.listEntries({ from: date, to: date }),
     meta,
   });

@@ -1,5 +1,5 @@
 /** Changes to entries, with their toasts, Undo and haptics. */
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,19 +7,31 @@ import { Keyboard } from 'react-native';
 import { useNewEntryRequest, type NewEntryRequest } from '@/contexts/NewEntryContext';
 import { useServices } from '@/contexts/ServicesContext';
 import type { Entry } from '@/lib/domain/entries';
+import { getDayEntriesKey } from './useEntries';
 import { usePlatform } from './usePlatform';
 import { useToast } from './useToast';
 
+/** The tick shows at once, and is taken back if the write fails. */
 export function useToggleEntryDone(): (entry: Entry) => void {
   const { entries } = useServices();
   const { haptics } = usePlatform();
   const { reportWriteFailure } = useToast();
+  const queryClient = useQueryClient();
+
   return useCallback(
-    (entry) => {
+    ({ id, date, done }) => {
+      const queryKey = getDayEntriesKey(date);
       void haptics.playLightImpact();
-      reportWriteFailure(entries.setEntryDone(entry.id, !entry.done));
+      // A read that began before this tick would overwrite it.
+      void queryClient.cancelQueries({ queryKey });
+      queryClient.setQueryData<Entry[]>(queryKey, (dayEntries) =>
+        dayEntries?.map((entry) => (entry.id === id ? { ...entry, done: !done } : entry)),
+      );
+      const write = entries.setEntryDone(id, !done);
+      write.catch(() => queryClient.invalidateQueries({ queryKey }));
+      reportWriteFailure(write);
     },
-    [entries, haptics, reportWriteFailure],
+    [entries, haptics, queryClient, reportWriteFailure],
   );
 }
 

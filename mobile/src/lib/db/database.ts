@@ -23,9 +23,11 @@ export interface Database {
   close(): Promise<void>;
 }
 
-// secure_delete overwrites deleted text; busy_timeout waits for the widget task's connection.
+// secure_delete overwrites deleted text; busy_timeout waits for the widget task's connection;
+// a cache of up to 16 MB holds ten years of searchable text between key presses.
 const CONNECTION_PRAGMAS = `
   PRAGMA busy_timeout = 5000;
+  PRAGMA cache_size = -16000;
   PRAGMA foreign_keys = ON;
   PRAGMA secure_delete = ON;
 `;
