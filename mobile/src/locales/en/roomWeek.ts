@@ -65,7 +65,7 @@ export const roomWeek = {
     tooLarge:
       'Your schedule is more than a room can hold, so none of it is shared and the others see your time as unknown.',
     tooLargeAction: 'Switch off some entries',
-    alone: 'It’s only you so far. Others appear here as they join.',
+    alone: 'Only you so far. Others appear as they join.',
     aloneAction: 'Show the invite',
   },
   status: {
