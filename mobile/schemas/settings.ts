@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 export const PAPER_TONES = ['cream', 'sepia', 'grey', 'night'] as const;
 export const TYPEFACES = ['serifA', 'serifB', 'sans'] as const;
-export const AI_PROVIDERS = ['none', 'gemini', 'claude'] as const;
+const AI_PROVIDERS = ['none', 'gemini', 'claude'] as const;
 
 /** A missing or invalid field falls back on its own, so it cannot reset the other fields. */
 export const settingsSchema = z.object({

@@ -1,7 +1,6 @@
 /** Inputs and the ruled rows that hold them. */
 export { CheckboxMark } from './CheckboxMark';
 export { ChoiceRow } from './ChoiceRow';
-export { ChoiceSheet } from './ChoiceSheet';
 export { FieldError } from './FieldError';
 export { FormRow } from './FormRow';
 export { DateRow, TimeRow } from './PickerRows';

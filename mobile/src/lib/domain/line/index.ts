@@ -7,7 +7,7 @@ import { normalizeLine } from './normalize';
 import { buildAllDayLine, resolveLine, type ParsedLine, type ParseOptions } from './resolver';
 import { scanTokens } from './scanner';
 
-export type { ParsedLine, ParseOptions };
+export type { ParsedLine };
 
 // NFC turns one code unit into at most 3 characters, and at most 6 code units into one.
 const MAX_NFC_EXPANSION = 3;
