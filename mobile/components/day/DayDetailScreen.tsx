@@ -12,7 +12,7 @@ export function DayDetailScreen({ date }: { date: DayKey }) {
   return (
     <Screen header={<TopBar />}>
       <DayTitle date={date} />
-      <QuickEntry date={date} />
+      <QuickEntry date={date} hasDiscardGuard />
       <AlarmBanner />
       <EntryList date={date} emptyText={t('entries.emptyDay')} />
       <DayPhotos date={date} />

@@ -4,11 +4,13 @@ import PenLine from 'lucide-react-native/icons/pen-line';
 import { useImperativeHandle, useRef, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
+import { DiscardDialog } from '@/components/feedback';
 import { FieldError, PlainInput } from '@/components/form';
 import { ShareToggle } from '@/components/rooms/ShareToggle';
 import { Icon, Rule, RuledRow, Touchable } from '@/components/ui';
 import { Radii, Sizes, Spacing } from '@/constants/Layout';
 import { useTheme } from '@/contexts/ThemeContext';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useOpenNewEntry } from '@/hooks/useEntryActions';
 import { useQuickEntry } from '@/hooks/useQuickEntry';
 import type { DayKey } from '@/lib/domain/days';
@@ -21,14 +23,17 @@ export interface QuickEntryHandle {
 
 interface QuickEntryProps {
   date: DayKey;
+  /** Asks before the screen closes on an unsaved line. A tab stays mounted, and keeps its line. */
+  hasDiscardGuard?: boolean;
   ref?: Ref<QuickEntryHandle>;
 }
 
-export function QuickEntry({ date, ref }: QuickEntryProps) {
+export function QuickEntry({ date, hasDiscardGuard = false, ref }: QuickEntryProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const openNewEntry = useOpenNewEntry();
   const line = useQuickEntry(date);
+  const guard = useDiscardGuard(hasDiscardGuard && line.text.trim() !== '');
   const inputRef = useRef<TextInput>(null);
   const { draft } = line;
 
@@ -84,6 +89,7 @@ export function QuickEntry({ date, ref }: QuickEntryProps) {
           <ShareToggle draft={draft} onExcludedChange={line.setExcluded} />
         </RuledRow>
       )}
+      <DiscardDialog guard={guard} />
     </View>
   );
 }
