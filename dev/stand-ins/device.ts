@@ -1,4 +1,5 @@
 /** A clock that can be set, a lifecycle that follows the tab, and the browser's locale. */
+import { BackHandler } from 'react-native';
 import { DAYS_PER_WEEK } from '@/lib/domain/days';
 import { deviceLocale } from '@/lib/platform/device';
 import type { Clock, DeviceLocale } from '@/lib/ports/device';
@@ -15,6 +16,9 @@ document.addEventListener('visibilitychange', () => {
   if (document.hidden) devLifecycle.enterBackground();
   else devLifecycle.enterForeground();
 });
+
+// A browser has no hardware back button, and react-native-web logs an error for each listener.
+BackHandler.addEventListener = () => ({ remove: () => {} });
 
 export const browserLocale: DeviceLocale = {
   ...deviceLocale,
