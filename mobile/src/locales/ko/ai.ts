@@ -17,14 +17,14 @@ export const ai: Translation<typeof english> = {
     claude: '키는 Claude Console에서 만들 수 있어요. Anthropic의 약관과 요금이 적용돼요.',
   },
   test: '키 확인',
-  testPassed: '잘 작동하는 키예요.',
+  testPassed: '사용할 수 있는 키예요.',
   testFailed: '저장된 키를 읽지 못했어요. 키를 바꾼 뒤 다시 시도해 주세요.',
   replace: '키 바꾸기',
   remove: {
-    action: '키 지우기',
-    title: '키를 지울까요?',
+    action: '키 삭제',
+    title: '키를 삭제할까요?',
     body: '이 휴대폰에서 키가 지워져요. 저장한 요약은 그대로 남고, 새 요약은 휴대폰 안에서 써요.',
-    confirm: '지우기',
+    confirm: '삭제',
   },
   disclosure: {
     title: '보내는 내용',

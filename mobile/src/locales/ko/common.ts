@@ -26,8 +26,8 @@ export const common: Translation<typeof english> = {
     body: '지금은 불러올 수 없어요. 사라진 기록은 없어요.',
   },
   discard: {
-    title: '바꾼 내용을 버릴까요?',
-    body: '여기서 바꾼 내용은 아직 저장되지 않았어요.',
+    title: '쓰던 내용을 버릴까요?',
+    body: '아직 저장하지 않아서 지금 나가면 사라져요.',
     confirm: '버리기',
     cancel: '계속 쓰기',
   },

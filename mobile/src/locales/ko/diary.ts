@@ -7,7 +7,7 @@ export const diary: Translation<typeof english> = {
     title: '사진',
     add: '사진 추가',
     addShort: '추가',
-    adding: '사진 {{total}}장 중 {{number}}번째를 넣는 중',
+    adding: '사진 {{total}}장 중 {{number}}번째 추가 중',
     numbered: '사진 {{number}}',
     position: '{{number}} / {{total}}',
     pickerFailed: '앨범에서 사진을 가져오지 못했어요. 사라진 기록은 없어요. 다시 시도해 주세요.',
@@ -15,10 +15,10 @@ export const diary: Translation<typeof english> = {
       unreadable_other: '{{names}} 파일을 읽지 못했어요. 앨범에서 열리는지 확인해 주세요.',
       storage_other:
         '{{names}} 파일을 저장하지 못했어요. 휴대폰의 남은 공간을 확인하고 다시 추가해 주세요.',
-      count_other: '사진 {{count}}장을 넣지 못했어요.',
+      count_other: '사진 {{count}}장을 추가하지 못했어요.',
       dismiss: '확인',
       show: '이유 보기',
-      othersKept_other: '나머지 {{count}}장은 잘 넣었어요.',
+      othersKept_other: '나머지 {{count}}장은 추가했어요.',
     },
   },
   viewer: {
@@ -31,12 +31,12 @@ export const diary: Translation<typeof english> = {
     deleteBody: '사진과 설명이 일기에서 지워지고 되돌릴 수 없어요. 앨범의 원본은 그대로 남아요.',
     deleteFailed: '사진을 삭제하지 못했어요. 사진은 일기에 그대로 있어요. 다시 시도해 주세요.',
     emptyTitle: '이날은 사진이 없어요',
-    emptyBody: '그날의 페이지에서 사진을 추가할 수 있어요.',
+    emptyBody: '이전 화면에서 사진을 추가할 수 있어요.',
     unreadable: '사진 파일을 열 수 없어요. 사진을 다시 추가하거나 백업에서 복원해 주세요.',
   },
   memo: {
     title: '메모',
-    placeholder: '이날 기억하고 싶은 것을 적어 보세요…',
+    placeholder: '기억하고 싶은 일을 적어 보세요…',
   },
   autosave: {
     saved: '저장됨',

@@ -9,7 +9,7 @@ export const records: Translation<typeof english> = {
   empty: {
     title: '아직 돌아볼 날이 없어요',
     body: '한 줄, 사진, 메모를 남긴 날이 최근 순으로 여기에 모여요.',
-    action: '오늘 한 줄 쓰기',
+    action: '오늘 한 줄 적기',
   },
   search: {
     label: '기록 검색',

@@ -12,12 +12,12 @@ export const summary: Translation<typeof english> = {
   close: {
     today: {
       title: '하루 마무리',
-      invitation: '{{counts}}.\n몇 줄로 모아 오늘의 페이지에 남겨 보세요.',
+      invitation: '{{counts}}.\n오늘 하루를 몇 줄로 남겨 보세요.',
       action: '오늘 요약 쓰기',
     },
     yesterday: {
       title: '어제 마무리',
-      invitation: '{{counts}}.\n몇 줄로 모아 어제의 페이지에 남겨 보세요.',
+      invitation: '{{counts}}.\n어제 하루를 몇 줄로 남겨 보세요.',
       action: '어제 요약 쓰기',
     },
     doneCount_other: '마친 일 {{count}}개',
@@ -26,9 +26,9 @@ export const summary: Translation<typeof english> = {
     quiet: '마친 일도, 남긴 사진도 없어요.\n조용한 하루도 한 줄로 남길 수 있어요.',
   },
   openSaved: '하루 요약: {{text}}',
-  itemsUsed: '요약에 쓴 일',
+  itemsUsed: '요약에 담은 일',
   photos: '사진',
-  noSources: '요약은 완료한 일과 남긴 사진으로만 만들어요.',
+  noSources: '요약은 마친 일과 남긴 사진으로만 만들어요.',
   saved: '요약을 저장했어요.',
   future: {
     title: '아직 오지 않은 날이에요',
@@ -36,7 +36,7 @@ export const summary: Translation<typeof english> = {
   },
   text: '요약 내용',
   regenerate: '다시 쓰기',
-  upToDate: '이미 지금의 기록과 같아요.',
+  upToDate: '기록이 그대로라 새로 쓸 내용이 없어요.',
   status: {
     generating: 'AI가 문장을 다듬고 있어요…',
     editing: '고치는 중',
