@@ -1,6 +1,7 @@
 /** The root stack: the tabs, the screens pushed over them, and Entry Edit as a modal. */
 import { Stack } from 'expo-router';
 import { ToastHost } from '@/components/feedback';
+import { FooterHeightProvider } from '@/contexts/FooterHeightContext';
 import { NewEntryProvider } from '@/contexts/NewEntryContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useNotificationNavigation } from '@/hooks/useAlarms';
@@ -21,14 +22,16 @@ export default function RootLayout() {
   useNotificationNavigation();
   return (
     <NewEntryProvider>
-      <Stack
-        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.paper } }}
-      >
-        <Stack.Screen name="(tabs)" />
-        <Stack.Screen name="entry/new" options={MODAL_OPTIONS} />
-        <Stack.Screen name="entry/[id]" options={MODAL_OPTIONS} />
-      </Stack>
-      <ToastHost />
+      <FooterHeightProvider>
+        <Stack
+          screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.paper } }}
+        >
+          <Stack.Screen name="(tabs)" />
+          <Stack.Screen name="entry/new" options={MODAL_OPTIONS} />
+          <Stack.Screen name="entry/[id]" options={MODAL_OPTIONS} />
+        </Stack>
+        <ToastHost />
+      </FooterHeightProvider>
     </NewEntryProvider>
   );
 }

@@ -1,7 +1,8 @@
 /** A day's entries in time order. */
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { QueryFallback } from '@/components/feedback';
 import { AppText, RuledRow } from '@/components/ui';
+import { Spacing } from '@/constants/Layout';
 import { useCurrentMinute } from '@/hooks/useClock';
 import { useDayEntries } from '@/hooks/useEntries';
 import { useToggleEntryDone } from '@/hooks/useEntryActions';
@@ -22,7 +23,7 @@ export function EntryList({ date, emptyText }: EntryListProps) {
   if (!query.isSuccess) return <QueryFallback query={query} />;
   if (query.data.length === 0) {
     return (
-      <RuledRow>
+      <RuledRow style={styles.emptyRow}>
         <AppText variant="note" color="faded">
           {emptyText}
         </AppText>
@@ -42,3 +43,7 @@ export function EntryList({ date, emptyText }: EntryListProps) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  emptyRow: { paddingVertical: Spacing.md },
+});

@@ -1,4 +1,4 @@
-/** Draws the toasts of `useToast` above the tab bar, or above the keyboard while it is open. */
+/** Draws the toasts of `useToast` above the tab bar, the keyboard and a screen's pinned buttons. */
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { AppText, Touchable } from '@/components/ui';
 import { Radii, Sizes, Spacing } from '@/constants/Layout';
+import { useMaxFooterHeight } from '@/contexts/FooterHeightContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { usePlatform } from '@/hooks/usePlatform';
 import type { ToastAction } from '@/hooks/useToast';
@@ -16,7 +17,9 @@ function ToastMessage({ text1, props: { action }, hide }: ToastMessageProps) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => state.height);
-  const marginBottom = Math.max(keyboardHeight, insets.bottom + Sizes.tabBar);
+  const defaultOffset = Math.max(keyboardHeight, insets.bottom + Sizes.tabBar) + Spacing.side;
+  const footerOffset = Math.max(keyboardHeight, insets.bottom) + useMaxFooterHeight();
+  const marginBottom = Math.max(defaultOffset, footerOffset);
 
   function runAction(): void {
     hide();
@@ -54,7 +57,7 @@ export function ToastHost() {
       config={TOAST_CONFIG}
       type="message"
       position="bottom"
-      bottomOffset={Spacing.side}
+      bottomOffset={0}
       avoidKeyboard={false}
     />
   );
@@ -65,11 +68,19 @@ const styles = StyleSheet.create({
     alignSelf: 'stretch',
     minHeight: Sizes.touch,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     marginHorizontal: Spacing.lg,
     borderRadius: Radii.button,
   },
-  message: { flex: 1, paddingHorizontal: Spacing.lg, paddingVertical: Spacing.md },
+  // An action that leaves the message less than `flexBasis` wraps beneath it.
+  message: {
+    flexGrow: 1,
+    flexBasis: '55%',
+    paddingHorizontal: Spacing.lg,
+    paddingVertical: Spacing.md,
+  },
   action: {
     minHeight: Sizes.touch,
     justifyContent: 'center',

@@ -48,6 +48,6 @@ export function FormRow({
 
 const styles = StyleSheet.create({
   row: { gap: Spacing.sm, paddingVertical: 6 },
-  labels: { flex: 1 },
-  value: { maxWidth: '65%', textAlign: 'right' },
+  labels: { flex: 1, minWidth: '30%' },
+  value: { flexShrink: 1, textAlign: 'right' },
 });

@@ -22,7 +22,7 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Cho
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.touchArea}
+            style={[styles.touchArea, option.label.includes(' ') && styles.shrinkable]}
           >
             <View style={[styles.segment, isSelected && selectedStyle]}>
               <AppText
@@ -45,11 +45,12 @@ const styles = StyleSheet.create({
   track: { flexDirection: 'row', borderRadius: Radii.control },
   touchArea: {
     flexGrow: 1,
-    flexShrink: 1,
     minHeight: Sizes.touch,
     minWidth: Sizes.touch,
     padding: 3,
   },
+  // Only a label of several words can wrap; a single word would break between its letters.
+  shrinkable: { flexShrink: 1 },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { formatDayCounts, PhotoThumbnail } from '@/components/diary';
 import { AppText } from '@/components/ui';
-import { Sizes } from '@/constants/Layout';
+import { Sizes, Spacing } from '@/constants/Layout';
 import { useDayPreview } from '@/hooks/diary/useRecords';
 import type { DayKey, DayRange } from '@/lib/domain/days';
 import { DatedRow } from './DatedRow';
@@ -42,5 +42,5 @@ export const DayPreviewRow = memo(function DayPreviewRow({ date, from, to }: Day
 
 const styles = StyleSheet.create({
   // Raised so that the first line shares the baseline of the day's number.
-  text: { flex: 1, justifyContent: 'space-between', top: -3 },
+  text: { flex: 1, gap: Spacing.xs, top: -3 },
 });

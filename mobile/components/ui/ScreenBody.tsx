@@ -4,6 +4,7 @@ import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { Spacing } from '@/constants/Layout';
 import type { ColorName } from '@/constants/Tones';
+import { useRegisterFooterHeight } from '@/contexts/FooterHeightContext';
 import { useTheme } from '@/contexts/ThemeContext';
 
 interface ScreenBodyProps {
@@ -25,6 +26,7 @@ export function ScreenBody({
 }: ScreenBodyProps) {
   const { colors } = useTheme();
   const [footerHeight, setFooterHeight] = useState(0);
+  useRegisterFooterHeight(footer ? footerHeight : 0);
   return (
     <View style={[styles.fill, { paddingBottom: bottomInset }]}>
       {isScrollable ? (

@@ -43,7 +43,7 @@ export function Sheet({
       animationType={MODAL_ANIMATION}
       onRequestClose={closeSheet}
     >
-      <GestureHandlerRootView>
+      <GestureHandlerRootView style={styles.root}>
         <ActionSheet
           isModal={false}
           // The library's back handler outlives an unmounted sheet and would swallow the next press.
@@ -75,6 +75,8 @@ export function Sheet({
 }
 
 const styles = StyleSheet.create({
+  // Keeps a tall sheet off the top edge where there is no inset. The backdrop overflows the margin.
+  root: { flex: 1, marginTop: Spacing.lg },
   sheet: { borderTopLeftRadius: Radii.sheet, borderTopRightRadius: Radii.sheet },
   content: { paddingHorizontal: Spacing.side, paddingBottom: Spacing.lg },
   footer: { gap: Spacing.sm, paddingHorizontal: Spacing.side, paddingVertical: Spacing.md },
