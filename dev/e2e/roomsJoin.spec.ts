@@ -19,7 +19,7 @@ test('backing out sends nothing and keeps no key', async ({ launchRelayPhone }) 
   await jun.getButton('Back').click();
   await jun.getButton('Discard').click();
 
-  await expect(jun.page.getByText('Make a room')).toBeVisible();
+  await expect(jun.page.getByText('Pass on its code')).toBeVisible();
   expect(jun.requests.map((request) => request.method())).toEqual(['GET']);
   expect(await jun.page.evaluate(() => Object.keys(localStorage).join())).not.toMatch(/roomKey/);
 });

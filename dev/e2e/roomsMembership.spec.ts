@@ -20,7 +20,7 @@ test('leaving offline removes the room at once, and the member once back online'
 
   await steps.leaveOpenRoom(jun);
 
-  await expect(jun.page.getByText('Make a room')).toBeVisible();
+  await expect(jun.page.getByText('Pass on its code')).toBeVisible();
   await steps.openRoom(mina);
   await expect(steps.getMemberChips(mina)).toHaveText([/Mina/, /Jun/]);
   await steps.setNetworkConnected(jun, true);

@@ -10,7 +10,7 @@ test.describe('the sharing notice', () => {
     await expect(toggle).toBeChecked();
 
     await toggle.click();
-    await expect(toggle).toHaveText('Not shared');
+    await expect(toggle).toHaveText('Private');
     await phone.getLineInput().press('Enter');
 
     await expect.poll(() => phone.listEntries()).toMatchObject([{ excludedFromShare: true }]);

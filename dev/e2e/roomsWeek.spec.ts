@@ -83,7 +83,7 @@ test('a slot that overlaps a private entry is marked and names it', async ({ pho
   ]);
   await openRoomWithFriends(phone, 1);
 
-  await phone.getButton('Tue, Jan 12, 12–5 pm, Overlaps an entry that only you see').click();
+  await phone.getButton('Tue, Jan 12, 12–5 pm, Overlaps a private entry').click();
 
   await expect(steps.getSheet(phone)).toContainText('14:00 · Therapy');
 });

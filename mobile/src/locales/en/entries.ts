@@ -24,7 +24,7 @@ export const entries = {
   row: {
     toggleDone: 'Done: {{text}}',
     hasAlarm: 'alarm set',
-    isPrivate: 'kept out of shared rooms',
+    isPrivate: 'private',
   },
   emptyToday: 'Nothing planned today. Write a line to begin.',
   emptyDay: 'Nothing planned for this day.',

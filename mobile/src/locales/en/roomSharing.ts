@@ -50,7 +50,7 @@ export const roomSharing = {
     sharedWith: 'Saving sends the change to {{rooms}}.',
   },
   notice: {
-    notShared: 'Not shared',
+    notShared: 'Private',
     busyOnly: {
       label: 'Shared',
       now: 'While off, it’s shared as a busy time, with no title',

@@ -39,12 +39,12 @@ export const roomWeek = {
     none: 'No common free time this week',
     noneAdvice: 'Try another week, other hours or a shorter length.',
     nobodyCounted: 'Nobody is counted. Tap a name to count them in.',
-    conflict: 'Overlaps an entry that only you see',
+    conflict: 'Overlaps a private entry',
     add: 'Add as an entry',
     copy: 'Copy for a chat',
     chatText: '{{day}}, {{time}} · {{roomName}}',
     chatHint: 'Others can paste the copied line into their Galpi.',
-    added: 'Added to your calendar',
+    added: 'Entry added',
   },
   missing: {
     after:

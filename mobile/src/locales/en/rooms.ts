@@ -20,7 +20,7 @@ export const rooms = {
     create: 'Create a room',
     join: 'Join with a code',
     steps: {
-      create: { title: 'Make a room', body: 'Friends see when you’re busy, never why.' },
+      create: { title: 'Create a room', body: 'Friends see when you’re busy, never why.' },
       invite: { title: 'Pass on its code', body: 'By QR code or in a chat. Nobody signs up.' },
       choose: { title: 'Pick a time', body: 'Galpi lists the hours that suit you all.' },
     },
@@ -63,7 +63,7 @@ export const rooms = {
     paused: {
       status: 'Sharing is paused',
       title: 'Sharing is paused',
-      body: 'Importing a backup pauses every room, so that no entry is sent unseen. Until you confirm again, the others see your time as unknown.',
+      body: 'Restoring a backup pauses every room, so that no entry is sent unseen. Until you confirm again, the others see your time as unknown.',
       action: 'See what will be shared',
     },
     retired: {

@@ -10,13 +10,13 @@ export const roomInvites: Translation<typeof english> = {
       name: '친구',
       description: '바쁜 시간만 보이고 제목은 보이지 않아요.',
       example: '오후 2–4시 · 바쁨',
-      summary: '바쁜 시간만 나누는 친구 방',
+      summary: '바쁜 시간만 공유하는 친구 방',
     },
     partner: {
       name: '연인',
       description: '시간과 제목이 함께 보여요.',
       example: '오후 2–4시 · 치과',
-      summary: '시간과 제목을 나누는 연인 방',
+      summary: '시간과 제목을 공유하는 연인 방',
     },
   },
   fields: {
@@ -30,8 +30,8 @@ export const roomInvites: Translation<typeof english> = {
     qrCode: '초대 QR 코드',
     code: '초대 코드',
     warning: '이 코드가 있으면 누구나 이 방을 볼 수 있어요.',
-    copy: '코드 복사',
-    share: '공유하기',
+    copy: '복사',
+    share: '보내기',
     message:
       '“{{roomName}}” 방에서 시간을 맞춰 봐요. 이 메시지를 복사한 뒤 갈피에서 달력 › 함께 보기 › 코드로 참여하기를 열어 주세요.',
     opening: {
@@ -50,14 +50,15 @@ export const roomInvites: Translation<typeof english> = {
   join: {
     title: '방에 참여하기',
     introduction:
-      '멤버의 휴대폰에 뜬 QR 코드를 찍거나, 받은 초대를 붙여 넣어 주세요. 메시지를 통째로 붙여도 돼요.',
+      '멤버의 휴대폰에 뜬 QR 코드를 찍거나, 받은 초대장을 붙여 넣어 주세요. 메시지를 통째로 붙여도 돼요.',
     scan: 'QR 코드 찍기',
     stopScan: '카메라 끄기',
-    paste: '초대 붙여넣기',
+    paste: '초대장 붙여넣기',
     find: '방 찾기',
     privacy: '방을 찾을 때 내 이름이나 일정은 보내지 않아요.',
-    cameraDenied: '카메라 권한이 꺼져 있어요. 휴대폰 설정에서 허용하거나 초대를 붙여 넣어 주세요.',
-    cameraFailed: '카메라를 켜지 못했어요. 다시 시도하거나 초대를 붙여 넣어 주세요.',
+    cameraDenied:
+      '카메라 권한이 꺼져 있어요. 휴대폰 설정에서 허용하거나 초대장을 붙여 넣어 주세요.',
+    cameraFailed: '카메라를 켜지 못했어요. 다시 시도하거나 초대장을 붙여 넣어 주세요.',
     partnerWarning: '이 방에서는 내가 공유한 일정의 제목을 모두가 볼 수 있어요.',
     oldCopy:
       '새 멤버로 참여해요. 전에 공유한 일정은 만료될 때까지 최대 {{dayCount}}일 동안 방에 남아요.',

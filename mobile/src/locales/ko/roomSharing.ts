@@ -23,7 +23,7 @@ export const roomSharing: Translation<typeof english> = {
     empty: '앞으로 {{dayCount}}일 동안 시간이 정해진 일정이 없어서 한가한 것으로 보여요.',
     futureEntries: '앞으로 적는 일정도 공유돼요. 적을 때 한 번만 누르면 나만 볼 수 있어요.',
     notSent: '보내지 않음',
-    onlyYouSee: '나만 보여요: {{text}}',
+    onlyYouSee: '나만 보는 제목: {{text}}',
     pending: '공유하기를 누르면 보내요.',
     alsoBusyOnly: '{{rooms}} 방에도 제목 없이 가요.',
     alsoWithTitle: '{{rooms}} 방에는 제목과 함께 가요.',

@@ -18,7 +18,7 @@ export const roomWeek: Translation<typeof english> = {
     passed: '이미 지난 날이에요.',
     unknown: '알 수 없음',
   },
-  tabs: { freeTimes: '함께 되는 시간', plans: '날짜별 일정' },
+  tabs: { freeTimes: '되는 시간', plans: '날짜별 일정' },
   plans: {
     empty: '이 주에는 공유된 일정이 없어요.',
     more: '{{planCount}}개 더 보기',
@@ -44,7 +44,7 @@ export const roomWeek: Translation<typeof english> = {
     nobodyCounted: '모두 빠져 있어요. 이름을 눌러 다시 넣어 주세요.',
     conflict: '나만 보는 일정과 겹쳐요',
     add: '내 일정에 추가',
-    copy: '보낼 문구 복사',
+    copy: '문구 복사',
     chatText: '{{day}} {{time}} · {{roomName}}',
     chatHint: '복사한 한 줄을 갈피에 붙여 넣으면 다른 사람도 같은 일정을 만들 수 있어요.',
     added: '내 일정에 추가했어요',

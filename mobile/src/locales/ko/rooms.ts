@@ -15,7 +15,7 @@ export const rooms: Translation<typeof english> = {
     title: '함께 보기',
     overline: '친구와, 연인과',
     count_other: '방 {{count}}개',
-    introduction: '서로의 한 주를 겹쳐 보고\n모두가 되는 시간을 찾아요.',
+    introduction: '서로의 한 주를 겹쳐 보고\n모두 되는 시간을 찾아요.',
     updated: '{{age}} 업데이트',
     privacy: '공유하기 전에 보낼 내용을 그대로 보여 드려요.',
     create: '방 만들기',
@@ -27,7 +27,7 @@ export const rooms: Translation<typeof english> = {
     },
   },
   members: {
-    title: '함께하는 사람',
+    title: '멤버',
     count_other: '{{count}}명',
     self: '{{name}} (나)',
     unnamed: '알 수 없는 멤버',
@@ -57,13 +57,13 @@ export const rooms: Translation<typeof english> = {
     draft: {
       status: '아직 공유 전이에요',
       title: '아직 공유 전이에요',
-      body: '보낸 내용은 아무것도 없어요. 보낼 내용을 확인하고 공유하면 방이 열려요.',
+      body: '아직 아무것도 보내지 않았어요. 보낼 내용을 확인하고 공유하면 방이 열려요.',
       action: '공유할 내용 확인하기',
     },
     paused: {
       status: '공유를 잠시 멈췄어요',
       title: '공유를 잠시 멈췄어요',
-      body: '백업을 가져오면 확인하지 않은 일정이 나가지 않도록 모든 방의 공유를 멈춰요. 다시 공유할 때까지 내 시간은 알 수 없음으로 보여요.',
+      body: '백업을 복원하면 확인하지 않은 일정이 나가지 않도록 모든 방의 공유를 멈춰요. 다시 공유할 때까지 내 시간은 알 수 없음으로 보여요.',
       action: '공유할 내용 확인하기',
     },
     retired: {
@@ -87,7 +87,7 @@ export const rooms: Translation<typeof english> = {
     keyMissing: {
       status: '코드가 다시 필요해요',
       title: '초대 코드가 다시 필요해요',
-      body: '이 휴대폰에 방의 열쇠가 남아 있지 않아요. 멤버에게 초대 코드를 받아 새로 참여해 주세요. 전에 공유한 일정은 만료될 때까지 최대 {{dayCount}}일 동안 방에 남아요. 내 일정은 그대로 있어요.',
+      body: '이 휴대폰에 방의 키가 남아 있지 않아요. 멤버에게 초대 코드를 받아 새로 참여해 주세요. 전에 공유한 일정은 만료될 때까지 최대 {{dayCount}}일 동안 방에 남아요. 내 일정은 그대로 있어요.',
       action: '코드 입력하기',
     },
   },
@@ -111,21 +111,21 @@ export const rooms: Translation<typeof english> = {
         '공유한 일정은 인터넷에 연결되는 대로 방에서 지워져요. 내 일정은 그대로 남아요. 다시 들어오려면 초대 코드가 필요해요.',
       draft: '이 방에 보낸 내용은 없어요. 내 일정은 그대로 남아요.',
       keyMissing:
-        '방의 열쇠가 없어서 전에 공유한 일정이 만료될 때까지 남을 수 있어요. 내 일정은 그대로 남아요.',
+        '방의 키가 없어서 전에 공유한 일정이 만료될 때까지 남을 수 있어요. 내 일정은 그대로 남아요.',
     },
   },
   startOver: {
     action: '새 코드로 다시 시작',
     hint: '코드가 새어 나갔거나 내보낼 사람이 있을 때',
     title: '새 코드로 다시 시작할까요?',
-    body: '같은 이름의 새 방을 만들어요. 함께할 사람만 다시 초대해 주세요. 예전 방에서 내 일정을 거두고, 다른 사람의 일정도 각자의 휴대폰이 소식을 받는 대로 사라져요.',
+    body: '같은 이름의 새 방을 만들어요. 함께할 사람만 다시 초대해 주세요. 예전 방에 공유한 내 일정은 지워지고, 다른 멤버의 일정도 각자의 휴대폰이 연결되는 대로 지워져요.',
     confirm: '다시 시작',
   },
   transfer: {
     copied: '복사했어요. 대화방에 붙여 넣어 보세요.',
     copyFailed: '복사하지 못했어요. 다시 시도해 주세요.',
     shareFailed: '공유 창을 열지 못했어요. 코드를 복사해서 보내 주세요.',
-    nothingToPaste: '붙여 넣을 내용이 없어요. 초대 메시지를 복사하고 붙여넣기를 허용해 주세요.',
+    nothingToPaste: '붙여 넣을 내용이 없어요. 초대장을 복사하고 붙여넣기를 허용해 주세요.',
   },
   errors: {
     nameRequired: '방 이름을 적어 주세요.',
