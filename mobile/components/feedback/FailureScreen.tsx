@@ -15,15 +15,20 @@ export function FailureScreen({ error, onRetry }: FailureScreenProps) {
   const { t } = useTranslation();
   const cause = error instanceof NewerDatabaseError ? 'newerDatabase' : 'crash';
   return (
-    <Screen footer={cause === 'crash' && <Button label={t('common.retry')} onPress={onRetry} />}>
+    <Screen>
       <View style={styles.overline}>
         <Overline>{t('common.appName')}</Overline>
       </View>
       <PageMessage title={t(`common.${cause}.title`)} body={t(`common.${cause}.body`)} />
+      {cause === 'crash' && (
+        <Button label={t('common.retry')} onPress={onRetry} style={styles.retryButton} />
+      )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   overline: { paddingTop: Spacing.md },
+  // Not a `footer`, because this screen renders outside the root stack.
+  retryButton: { marginTop: 'auto' },
 });

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { AppText, Touchable } from '@/components/ui';
 import { Radii, Sizes, Spacing } from '@/constants/Layout';
-import { useMaxFooterHeight } from '@/contexts/FooterHeightContext';
+import { useFooterHeight } from '@/contexts/FooterHeightContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { usePlatform } from '@/hooks/usePlatform';
 import type { ToastAction } from '@/hooks/useToast';
@@ -17,8 +17,9 @@ function ToastMessage({ text1, props: { action }, hide }: ToastMessageProps) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => state.height);
+  const [footerHeight] = useFooterHeight();
   const defaultOffset = Math.max(keyboardHeight, insets.bottom + Sizes.tabBar) + Spacing.side;
-  const footerOffset = Math.max(keyboardHeight, insets.bottom) + useMaxFooterHeight();
+  const footerOffset = Math.max(keyboardHeight, insets.bottom) + footerHeight;
   const marginBottom = Math.max(defaultOffset, footerOffset);
 
   function runAction(): void {

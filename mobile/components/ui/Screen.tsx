@@ -10,7 +10,7 @@ interface ScreenProps {
   children: ReactNode;
   /** A `TopBar`. Tab screens have none. */
   header?: ReactNode;
-  /** Buttons pinned to the bottom; they rise with the keyboard. */
+  /** Buttons pinned to the bottom; they rise with the keyboard. Only for a screen in the root stack. */
   footer?: ReactNode;
   /** A tab screen leaves the bottom inset to the tab bar. */
   isTab?: boolean;

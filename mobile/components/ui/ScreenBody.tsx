@@ -4,8 +4,8 @@ import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { Spacing } from '@/constants/Layout';
 import type { ColorName } from '@/constants/Tones';
-import { useRegisterFooterHeight } from '@/contexts/FooterHeightContext';
 import { useTheme } from '@/contexts/ThemeContext';
+import { FooterHeightReporter } from './FooterHeightReporter';
 
 interface ScreenBodyProps {
   children: ReactNode;
@@ -26,7 +26,6 @@ export function ScreenBody({
 }: ScreenBodyProps) {
   const { colors } = useTheme();
   const [footerHeight, setFooterHeight] = useState(0);
-  useRegisterFooterHeight(footer ? footerHeight : 0);
   return (
     <View style={[styles.fill, { paddingBottom: bottomInset }]}>
       {isScrollable ? (
@@ -49,6 +48,7 @@ export function ScreenBody({
           style={[styles.footer, { backgroundColor: colors[background] }]}
         >
           {footer}
+          <FooterHeightReporter height={footerHeight} />
         </KeyboardStickyView>
       )}
     </View>
