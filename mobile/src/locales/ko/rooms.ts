@@ -57,7 +57,7 @@ export const rooms: Translation<typeof english> = {
     draft: {
       status: '아직 공유 전이에요',
       title: '아직 공유 전이에요',
-      body: '아직 아무것도 보내지 않았어요. 보낼 내용을 확인하고 공유하면 방이 열려요.',
+      body: '아무것도 보내지 않았어요. 보낼 내용을 확인하고 공유하면 방이 열려요.',
       action: '공유할 내용 확인하기',
     },
     paused: {
