@@ -3,14 +3,12 @@ import { buildDraft } from '@/test/builders';
 import { entryFormSchema, toFormValues } from './entryForm';
 
 test('any timed entry comes back unchanged from the form', () => {
-  const timesArbitrary = fc
-    .nat(1439)
-    .chain((startMin) =>
-      fc.record({
-        startMin: fc.constant(startMin),
-        endMin: fc.option(fc.integer({ min: startMin + 1, max: 2879 })),
-      }),
-    );
+  const timesArbitrary = fc.nat(1439).chain((startMin) =>
+    fc.record({
+      startMin: fc.constant(startMin),
+      endMin: fc.option(fc.integer({ min: startMin + 1, max: 2879 })),
+    }),
+  );
 
   fc.assert(
     fc.property(timesArbitrary, (times) => {
