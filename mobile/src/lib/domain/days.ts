@@ -16,6 +16,7 @@ export const MINUTES_PER_HOUR = 60;
 export const MINUTES_PER_DAY = 1440;
 export const NOON_MIN = 720;
 export const DAYS_PER_WEEK = 7;
+export const MONTHS_PER_YEAR = 12;
 export const MINUTE_MS = 60_000;
 export const DAY_MS = MINUTES_PER_DAY * MINUTE_MS;
 
@@ -25,13 +26,14 @@ export const MONDAY = 1;
 export const MIN_YEAR = 1900;
 export const MAX_YEAR = 2199;
 
+const MIN_DAYS_PER_MONTH = 28;
 const DAY_KEY_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
 
 function padTwoDigits(value: number): string {
-  return String(value).padStart(2, '0');
+  return value < 10 ? `0${value}` : `${value}`;
 }
 
-/** `month` is 1-based. The parts are not validated; see `isDayKey`. */
+/** `month` is 1-based. The parts are not validated; see `isValidDate`. */
 export function buildDayKey(year: number, month: number, dayOfMonth: number): DayKey {
   return `${year}-${padTwoDigits(month)}-${padTwoDigits(dayOfMonth)}`;
 }
@@ -44,22 +46,33 @@ export function splitDayKey(day: DayKey): { year: number; month: number; dayOfMo
   };
 }
 
-// Day arithmetic runs in UTC, where every day has 24 hours.
+// Day arithmetic runs in UTC, where every day has 24 hours. `Date.parse` reads a key as UTC.
 function toUtcDate(day: DayKey, dayOffset = 0): Date {
-  const { year, month, dayOfMonth } = splitDayKey(day);
-  return new Date(Date.UTC(year, month - 1, dayOfMonth + dayOffset));
+  return new Date(Date.parse(day) + dayOffset * DAY_MS);
+}
+
+function isInEveryMonth(dayOfMonth: number): boolean {
+  return dayOfMonth >= 1 && dayOfMonth <= MIN_DAYS_PER_MONTH;
 }
 
 export function addDays(day: DayKey, dayCount: number): DayKey {
+  const dayOfMonth = Number(day.slice(8)) + dayCount;
+  if (isInEveryMonth(dayOfMonth)) return day.slice(0, 8) + padTwoDigits(dayOfMonth);
   const date = toUtcDate(day, dayCount);
   return buildDayKey(date.getUTCFullYear(), date.getUTCMonth() + 1, date.getUTCDate());
 }
 
-/** True for an existing date between `MIN_YEAR` and `MAX_YEAR`. */
+/** True for an existing date between `MIN_YEAR` and `MAX_YEAR`. `month` is 1-based. */
+export function isValidDate(year: number, month: number, dayOfMonth: number): boolean {
+  if (year < MIN_YEAR || year > MAX_YEAR || month < 1 || month > MONTHS_PER_YEAR) return false;
+  if (isInEveryMonth(dayOfMonth)) return true;
+  return dayOfMonth >= 1 && Date.UTC(year, month - 1, dayOfMonth) < Date.UTC(year, month, 1);
+}
+
 export function isDayKey(value: string): boolean {
   if (!DAY_KEY_PATTERN.test(value)) return false;
-  const { year } = splitDayKey(value);
-  return year >= MIN_YEAR && year <= MAX_YEAR && addDays(value, 0) === value;
+  const { year, month, dayOfMonth } = splitDayKey(value);
+  return isValidDate(year, month, dayOfMonth);
 }
 
 export function countDaysBetween(from: DayKey, to: DayKey): number {

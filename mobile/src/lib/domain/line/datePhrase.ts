@@ -3,8 +3,9 @@ import { getWeekday } from '@/lib/domain/days';
 import { isAdjacent, skipLeadingWords, skipTrailingWords } from './context';
 import { ENGLISH_CONTEXT } from './en/context';
 import { KOREAN_CONTEXT } from './ko/context';
-import { createBackwardTest, createForwardSkip, createForwardTest, regex } from './patterns';
-import type { DateToken, ScannedLine, Span, Token } from './tokens';
+import { anyOf, createBackwardTest, createForwardSkip, createForwardTest, regex } from './patterns';
+import { isCovered } from './spans';
+import type { DateToken, ScannedLine, Span } from './tokens';
 
 /** Adjacent tokens that name one day, such as `Fri, Mar 5`. `token` is the one that counts. */
 export interface DatePhrase extends Span {
@@ -18,16 +19,14 @@ const ATTACHED_SCORE = 2;
 /** Joined to other letters, so that any date that stands alone wins. */
 const JOINED_SCORE = -10;
 
+const RANGE_DASH = ' ?[~-] ?';
+
 const isSyllableAt = createForwardTest('[가-힣]');
 const hasDatePrefixBefore = createBackwardTest(ENGLISH_CONTEXT.datePrefix);
-const hasDateSuffixAfter = createForwardTest(KOREAN_CONTEXT.dateSuffix);
+const hasDateSuffixOrDashAfter = createForwardTest(anyOf(KOREAN_CONTEXT.dateSuffix, RANGE_DASH));
 const hasLastDayAfter = createForwardTest(regex`[~-]\d`);
-const skipRangeDash = createForwardSkip(' ?[~-] ?');
+const skipRangeDash = createForwardSkip(RANGE_DASH);
 const skipRangeJoiner = createForwardSkip(' ?(?:[~-]|부터|에서|to|until|till|through|thru) ?');
-
-function isDateToken(token: Token): token is DateToken {
-  return token.kind === 'date';
-}
 
 function isWeekday({ form }: DateToken): boolean {
   return form === 'weekday' || form === 'weekdayLabel';
@@ -39,10 +38,6 @@ function absorbs(token: DateToken, other: DateToken): boolean {
   if (isWeekday(token)) return false;
   if (!isWeekday(other)) return token.date === other.date && other.dayPart === undefined;
   return token.form !== 'relative' || getWeekday(token.date) === getWeekday(other.date);
-}
-
-function isCovered(index: number, spans: Span[]): boolean {
-  return spans.some(({ start, end }) => start <= index && index < end);
 }
 
 function listDatePhrases(text: string, dateTokens: DateToken[], timeSpans: Span[]): DatePhrase[] {
@@ -95,15 +90,15 @@ function chooseDatePhrase(
       return previousEnd === phrase.start || skipRangeJoiner(text, previousEnd) !== phrase.start;
     },
   );
+  if (candidates.length <= 1) return candidates[0];
   const scores = candidates.map((phrase) => scorePhrase(text, phrase, timeSpans));
   return candidates[scores.indexOf(Math.max(...scores))];
 }
 
 export function findDatePhrase(
-  { text, tokens }: ScannedLine,
+  { text, dateTokens }: ScannedLine,
   timeSpans: Span[],
 ): DatePhrase | undefined {
-  const dateTokens = tokens.filter(isDateToken);
   const token = dateTokens[0];
   if (!token) return undefined;
   const isOnlyCandidate =
@@ -115,14 +110,17 @@ export function findDatePhrase(
 
 /** True when removing the date would lose what the entry cannot hold: `3/5~3/7`, `월요일마다`. */
 export function staysInTitle(
-  { text, tokens }: ScannedLine,
+  { text, dateTokens }: ScannedLine,
   { token, start, end }: DatePhrase,
   timeSpans: Span[],
 ): boolean {
   if (token.staysInTitle) return token.staysInTitle === 'always' || timeSpans.length === 0;
-  if (hasDatePrefixBefore(text, start) || hasDateSuffixAfter(text, end)) return true;
+  if (start > 0 && hasDatePrefixBefore(text, start)) return true;
+  if (!hasDateSuffixOrDashAfter(text, end)) return false;
   const lastDayStart = skipRangeDash(text, end);
-  if (lastDayStart === end || isCovered(lastDayStart, timeSpans)) return false;
+  const hasDateSuffix = lastDayStart === end;
+  if (hasDateSuffix) return true;
+  if (isCovered(lastDayStart, timeSpans)) return false;
   if (hasLastDayAfter(text, end)) return true;
-  return tokens.some((other) => isDateToken(other) && other.start === lastDayStart);
+  return dateTokens.some((other) => other.start === lastDayStart);
 }

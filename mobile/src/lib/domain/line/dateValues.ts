@@ -7,14 +7,14 @@ import {
   getMonthRange,
   getWeekday,
   isDayKey,
+  isValidDate,
   MONDAY,
+  MONTHS_PER_YEAR,
   splitDayKey,
   toMonthKey,
   type DayKey,
 } from '@/lib/domain/days';
 import type { DateValue } from './tokens';
-
-export const MONTHS_PER_YEAR = 12;
 
 const RECENT_PAST_DAYS = 7;
 const MAX_YEARS_BETWEEN_LEAP_DAYS = 8;
@@ -22,8 +22,9 @@ const MAX_MONTHS_TO_SAME_DAY = 2;
 const TWO_DIGIT_YEAR_BASE = 2000;
 
 export function readFullDate(year: number, month: number, dayOfMonth: number): DateValue | null {
-  const date = buildDayKey(year < 100 ? TWO_DIGIT_YEAR_BASE + year : year, month, dayOfMonth);
-  return isDayKey(date) ? { kind: 'date', date, form: 'numeric' } : null;
+  const fullYear = year < 100 ? TWO_DIGIT_YEAR_BASE + year : year;
+  if (!isValidDate(fullYear, month, dayOfMonth)) return null;
+  return { kind: 'date', date: buildDayKey(fullYear, month, dayOfMonth), form: 'numeric' };
 }
 
 /** The next such date, or the last one if it is at most `RECENT_PAST_DAYS` ago. */
@@ -33,8 +34,8 @@ export function readMonthDay(today: DayKey, month: number, dayOfMonth: number): 
   const isLeapDay = month === 2 && dayOfMonth === 29;
   const lastYear = firstYear + (isLeapDay ? MAX_YEARS_BETWEEN_LEAP_DAYS : 1);
   for (let year = firstYear; year <= lastYear; year++) {
-    const date = buildDayKey(year, month, dayOfMonth);
-    if (date >= earliestDate && isDayKey(date)) return { kind: 'date', date, form: 'numeric' };
+    const value = readFullDate(year, month, dayOfMonth);
+    if (value && value.date >= earliestDate) return value;
   }
   return null;
 }

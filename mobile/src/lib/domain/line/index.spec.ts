@@ -121,6 +121,16 @@ describe('the calendar', () => {
   });
 });
 
+describe('a word that starts with a shorter date word', () => {
+  it('is read by its own rule', () => {
+    expect(parseLine('담달 23일 월세', NOW)).toMatchObject({ date: '2027-04-23', title: '월세' });
+  });
+
+  it('stays in the title when it is a look-alike', () => {
+    expect(parseLine('낼름 먹기', NOW)).toMatchObject({ date: '2027-03-10', title: '낼름 먹기' });
+  });
+});
+
 describe('the length limit', () => {
   describe.each(['a', '🎂', '각'.normalize('NFD')])('with %s', (character) => {
     it('allows 500 characters', () => {

@@ -2,10 +2,8 @@
 import { toDayKey } from '@/lib/domain/days';
 import { MAX_LINE_LENGTH } from '@/lib/domain/entries';
 import { countCharacters } from '@/lib/domain/text';
-import { splitLine } from './lineParts';
-import { normalizeLine } from './normalize';
 import { buildAllDayLine, resolveLine, type ParsedLine, type ParseOptions } from './resolver';
-import { scanTokens } from './scanner';
+import { scanLine } from './scanner';
 
 export type { ParsedLine };
 
@@ -26,10 +24,5 @@ export function parseLine(line: string, now: number, options?: ParseOptions): Pa
   const defaultDate = options?.defaultDate ?? today;
   if (isLineTooLong(line)) return buildAllDayLine(line, defaultDate);
 
-  const { typedText, text } = normalizeLine(line);
-  const tokens = scanTokens(text, today);
-  if (tokens.length === 0) return buildAllDayLine(typedText, defaultDate);
-
-  const scannedLine = { typedText, text, tokens, now, today, defaultDate };
-  return resolveLine(scannedLine, splitLine(scannedLine), options?.flipMeridiem);
+  return resolveLine(scanLine(line, now, today, defaultDate), options?.flipMeridiem);
 }

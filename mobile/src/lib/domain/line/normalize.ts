@@ -1,8 +1,9 @@
 /** The two forms of a line: cleaned, for the title, and folded, for the rules. */
 import type { ScannedLine } from './tokens';
 
-// ASCII and composed Hangul need no replacements.
-const PLAIN_LINE = /^[ -~가-힣]*$/;
+// ASCII and composed Hangul need no replacements, and without capitals no folding either.
+const SPECIAL_CHARACTER = /[^ -~가-힣]/;
+const SPECIAL_CHARACTER_OR_CAPITAL = /[^ -@[-~가-힣]/;
 
 const INVISIBLE_CHARACTERS = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
 // Joiners are kept outside Latin and Hangul text, where they shape emoji and Arabic script.
@@ -44,7 +45,11 @@ export function foldLine(text: string): string {
 }
 
 export function normalizeLine(line: string): Pick<ScannedLine, 'typedText' | 'text'> {
-  const isPlain = PLAIN_LINE.test(line) && !line.includes('  ');
-  const typedText = isPlain ? line.trim() : cleanLine(line);
-  return { typedText, text: isPlain ? typedText.toLowerCase() : foldLine(typedText) };
+  if (!line.includes('  ')) {
+    const typedText = line.trim();
+    if (!SPECIAL_CHARACTER_OR_CAPITAL.test(line)) return { typedText, text: typedText };
+    if (!SPECIAL_CHARACTER.test(line)) return { typedText, text: typedText.toLowerCase() };
+  }
+  const typedText = cleanLine(line);
+  return { typedText, text: foldLine(typedText) };
 }

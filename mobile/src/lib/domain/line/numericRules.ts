@@ -59,13 +59,8 @@ export const NUMERIC_RULES: Rule[] = [
   },
 ];
 
-/** Tried at every numeral that no other rule matches. */
-export const BARE_NUMBER_RULES: Rule[] = [
-  {
-    // 3 and 3.30, but not 3명 or 3 people
-    pattern: regex`${NUMBER}(?:\.(\d\d))?${NUMBER_END}${NO_UNIT}`,
-    read: ({ 1: hour, 2: minute }) => readClock(hour, Number(minute ?? 0), 'bare'),
-  },
-  // Any other numeral is skipped whole, so that the `5` of `1.5` starts nothing.
-  { pattern: regex`\d+(?:[.:/]\d+|,\d{3})*`, read: () => null },
-];
+/** Tried at every numeral that no other rule matches: 3 and 3.30, but not 3명 or 3 people. */
+export const BARE_NUMBER_RULE: Rule = {
+  pattern: regex`${NUMBER}(?:\.(\d\d))?${NUMBER_END}${NO_UNIT}`,
+  read: ({ 1: hour, 2: minute }) => readClock(hour, Number(minute ?? 0), 'bare'),
+};

@@ -3,6 +3,8 @@
 /** The template tag for the source of a regular expression. */
 export const regex = String.raw;
 
+export const DIGITS = [...'0123456789'];
+
 const DIGIT_NINE_CODE = '9'.charCodeAt(0);
 
 /** A table of words with a value each. */
@@ -32,6 +34,19 @@ export function anyOf(...patterns: string[]): string {
 export function anyWord(wordList: string): string {
   const words = listWords(wordList).sort((first, second) => second.length - first.length);
   return anyOf(...words.map((word) => word.replaceAll(' ', ' ?')));
+}
+
+/** Matches the longest of `words`, grouped by initial so that they are not tried one by one. */
+export function anyByInitial(words: string[]): string {
+  const suffixesByInitial = new Map<string, string[]>();
+  // Reverse order puts each word before its prefixes.
+  for (const word of [...words].sort().reverse()) {
+    const initial = word.charAt(0);
+    suffixesByInitial.set(initial, [...(suffixesByInitial.get(initial) ?? []), word.slice(1)]);
+  }
+  return anyOf(
+    ...Array.from(suffixesByInitial, ([initial, suffixes]) => `[${initial}]${anyOf(...suffixes)}`),
+  );
 }
 
 /** Each key of `rows` is a comma-separated list of synonyms. */

@@ -26,10 +26,10 @@ export interface RangeEnd {
 
 const DASH_FORM: RangeForm = { between: '(?: ?[쯤경]|ish)? ?[~-]{1,2} ?' };
 const RANGE_FORMS = [DASH_FORM, ...KOREAN_CONTEXT.rangeForms, ...ENGLISH_CONTEXT.rangeForms].map(
-  ({ before = '', between, after = '', needsMarkedStart = false, isDetached = false }) => ({
-    matchesBefore: createBackwardTest(before),
+  ({ before, between, after, needsMarkedStart = false, isDetached = false }) => ({
+    matchesBefore: before ? createBackwardTest(before) : undefined,
     between: new RegExp(`^${between}$`),
-    matchesAfter: createForwardTest(after),
+    matchesAfter: after ? createForwardTest(after) : undefined,
     needsMarkedStart: needsMarkedStart || isDetached,
     isDetached,
   }),
@@ -64,11 +64,15 @@ function isScore(text: string, first: ClockToken, second: ClockToken): boolean {
 
 /** True for `2-3 people`, `pages 10-12`, a score, `3.20-4.50` and `room 2 - 3pm`. */
 function isNumberRange(text: string, start: ClockToken, end: ClockToken): boolean {
-  const isCountOrAddress = hasCountedNounAfter(text, end.end) || hasStreetNameAfter(text, end.end);
-  if (end.form === 'bare' && isCountOrAddress) return true;
+  if (end.form !== 'bare') {
+    return (
+      !isMarked(text, start) &&
+      text.startsWith(' - ', start.end) &&
+      hasLabelBefore(text, start.start)
+    );
+  }
+  if (hasCountedNounAfter(text, end.end) || hasStreetNameAfter(text, end.end)) return true;
   if (isMarked(text, start)) return false;
-  if (end.form !== 'bare')
-    return text.startsWith(' - ', start.end) && hasLabelBefore(text, start.start);
   return (
     isScore(text, start, end) ||
     start.minute > 0 ||
@@ -90,11 +94,11 @@ function countDaysToEnd(line: ScannedLine, endDate: DateToken): number {
 function findRangeForm(text: string, start: ClockToken, end: ClockToken, gap: Span) {
   const gapText = text.slice(gap.start, gap.end);
   return RANGE_FORMS.find(
-    ({ matchesBefore, between, matchesAfter, needsMarkedStart }) =>
-      between.test(gapText) &&
-      matchesBefore(text, start.start) &&
-      matchesAfter(text, end.end) &&
-      (!needsMarkedStart || (gap.start === start.end && isMarked(text, start))),
+    (form) =>
+      form.between.test(gapText) &&
+      (!form.matchesBefore || form.matchesBefore(text, start.start)) &&
+      (!form.matchesAfter || form.matchesAfter(text, end.end)) &&
+      (!form.needsMarkedStart || (gap.start === start.end && isMarked(text, start))),
   );
 }
 

@@ -4,16 +4,21 @@ import { ENGLISH_DATE_RULES } from './en/dateRules';
 import { ENGLISH_TIME_RULES } from './en/timeRules';
 import { KOREAN_DATE_RULES } from './ko/dateRules';
 import { KOREAN_TIME_RULES } from './ko/timeRules';
-import { BARE_NUMBER_RULES, NUMERIC_RULES } from './numericRules';
-import { anyOf, regex } from './patterns';
+import { BARE_NUMBER_RULE, NUMERIC_RULES } from './numericRules';
+import { anyByInitial, anyOf, DIGITS, regex } from './patterns';
 import type { Rule } from './tokens';
 
 interface CompiledRule {
+  wordKeys: Set<string>;
+  /** The characters that can follow the numeral at the start of a match. */
+  numeralKeys: Set<string>;
   pattern: RegExp;
   read: Rule['read'];
 }
 
 type RuleIndex = Map<string, CompiledRule[]>;
+
+const LATIN_WORD = /^[a-z]+/;
 
 const RULES = [
   ...KOREAN_DATE_RULES,
@@ -21,76 +26,87 @@ const RULES = [
   ...ENGLISH_DATE_RULES,
   ...ENGLISH_TIME_RULES,
   ...NUMERIC_RULES,
-];
+].map(compileRule);
 
-const ANY_NUMERAL_RULES = BARE_NUMBER_RULES.map(compileRule);
+const ANY_NUMERAL_RULES = [compileRule(BARE_NUMBER_RULE)];
 
-const LATIN_WORD = /^[a-z]+/;
-
-function compileRule({ pattern, read }: Rule): CompiledRule {
-  return { pattern: new RegExp(pattern, 'y'), read };
+/** A Latin phrase is indexed by its first word, and any other phrase whole. */
+function toWordKey(phrase: string): string {
+  return LATIN_WORD.exec(phrase)?.[0] ?? phrase;
 }
 
-/** A Latin word is indexed whole, and any other by its first two characters. */
-function toWordKey(word: string): string {
-  return LATIN_WORD.exec(word)?.[0] ?? word.slice(0, 2);
+function compileRule({ firstWords = [], afterNumeral = [], pattern, read }: Rule): CompiledRule {
+  return {
+    wordKeys: new Set(firstWords.map(toWordKey)),
+    numeralKeys: new Set(afterNumeral.map((word) => word.charAt(0))),
+    pattern: new RegExp(pattern, 'y'),
+    read,
+  };
 }
 
-function addToIndex(index: RuleIndex, keys: string[], rule: CompiledRule): void {
-  for (const key of new Set(keys)) index.set(key, [...(index.get(key) ?? []), rule]);
-}
-
-function indexRules(): { byWord: RuleIndex; byCharacterAfterNumeral: RuleIndex } {
-  const byWord: RuleIndex = new Map();
-  const byCharacterAfterNumeral: RuleIndex = new Map();
+function indexRules(getKeys: (rule: CompiledRule) => Set<string>): RuleIndex {
+  const index: RuleIndex = new Map();
   for (const rule of RULES) {
-    const { firstWords = [], afterNumeral = [] } = rule;
-    const compiledRule = compileRule(rule);
-    addToIndex(byWord, firstWords.map(toWordKey), compiledRule);
-    addToIndex(
-      byCharacterAfterNumeral,
-      afterNumeral.map((word) => word.charAt(0)),
-      compiledRule,
-    );
+    for (const key of getKeys(rule)) index.set(key, [...(index.get(key) ?? []), rule]);
   }
-  for (const rules of byCharacterAfterNumeral.values()) rules.push(...ANY_NUMERAL_RULES);
-  return { byWord, byCharacterAfterNumeral };
+  return index;
+}
+
+/** Korean is matched without word boundaries, so the rules for `낼` also apply at `낼모레`. */
+function addPrefixRules(index: RuleIndex): void {
+  for (const [key, rules] of index) {
+    if (LATIN_WORD.test(key)) continue;
+    for (let length = 1; length < key.length; length++) {
+      const prefixRules = index.get(key.slice(0, length));
+      if (!prefixRules) continue;
+      rules.push(...prefixRules.filter((rule) => !rules.includes(rule)));
+      rules.sort((first, second) => RULES.indexOf(first) - RULES.indexOf(second));
+    }
+  }
 }
 
 function buildCharacterClass(keys: string[], index: number): string {
   return `[${[...new Set(keys.map((key) => key.charAt(index)))].join('')}]`;
 }
 
-/** The pattern starts with one character class, which an interpreter rejects fastest. */
+/** Character classes, which an interpreter tests fastest, reject most text before the keys. */
 function buildCandidatePattern(wordKeys: string[]): string {
   const latinKeys = wordKeys.filter((key) => LATIN_WORD.test(key));
   const otherKeys = wordKeys.filter((key) => !LATIN_WORD.test(key));
   const singleKeys = otherKeys.filter((key) => key.length === 1);
-  const spacedKeys = otherKeys.filter((key) => key.endsWith(' '));
-  const pairKeys = otherKeys.filter((key) => key.trim().length === 2);
+  const unspacedKeys = otherKeys.map((key) => key.replace(' ', ''));
 
-  const firstCharacter = buildCharacterClass([...'0123456789', ...wordKeys], 0);
-  const restOfNumeral = regex`(?<=\d)\d*(?= ?(.?))`;
-  // The first letter is already consumed, so the key is matched from one character back.
-  const latinKey = `(?<!${LETTER}|#)${anyOf(...latinKeys)}(?!${LETTER})`;
-  const restOfLatinWord = `(?<=(?=${latinKey})[a-z])[a-z]*`;
-  const restOfOtherKey = anyOf(
-    `(?<=${buildCharacterClass(singleKeys, 0)})`,
-    buildCharacterClass(pairKeys, 1),
-    ` (?<=${buildCharacterClass(spacedKeys, 0)} )`,
+  const firstCharacter = buildCharacterClass([...DIGITS, ...wordKeys], 0);
+  const restOfNumeral = regex`(?<=\d)\d*(?= ?(.?))(?:[.:/]\d+|,\d{3})*`;
+  const notInsideLatinWord = `(?<!(?:${LETTER}|#)[a-z])`;
+  const mayStartKey = anyOf(
+    `(?= ?${buildCharacterClass(unspacedKeys, 1)})`,
+    `(?<=${buildCharacterClass([...singleKeys, ...latinKeys], 0)})`,
   );
-  return firstCharacter + anyOf(restOfNumeral, `(?<![a-z])${restOfOtherKey}`, restOfLatinWord);
+  const key = anyOf(
+    `(?![a-z])${anyByInitial(otherKeys)}`,
+    `(?=[a-z])${anyByInitial(latinKeys)}(?!${LETTER})`,
+  );
+  // The first character is already consumed, so the key is matched from one character back.
+  const captureKey = `(?<=(?=(${key})).)`;
+  return firstCharacter + anyOf(restOfNumeral, notInsideLatinWord + mayStartKey + captureKey);
 }
 
-const RULE_INDEXES = indexRules();
-const NO_RULES: CompiledRule[] = [];
+const RULES_BY_WORD = indexRules(({ wordKeys }) => wordKeys);
+addPrefixRules(RULES_BY_WORD);
 
-/** Matches what may be a word key, or a numeral with the character after it in group 1. */
-export const CANDIDATE_PATTERN = buildCandidatePattern([...RULE_INDEXES.byWord.keys()]);
+const RULES_AFTER_NUMERAL = indexRules(({ numeralKeys }) => numeralKeys);
+for (const rules of RULES_AFTER_NUMERAL.values()) rules.push(...ANY_NUMERAL_RULES);
+
+/**
+ * Matches what to skip if no rule applies: a whole numeral, so that the `5` of `1.5` starts nothing,
+ * or a word key's first character. Group 1 is the character after the first digits; 2 is the key.
+ */
+export const CANDIDATE_PATTERN = buildCandidatePattern([...RULES_BY_WORD.keys()]);
 
 /** The rules to try at a match of `CANDIDATE_PATTERN`, in order. */
-export function getRules({ 0: key, 1: afterNumeral }: RegExpExecArray): CompiledRule[] {
-  return afterNumeral === undefined
-    ? (RULE_INDEXES.byWord.get(key) ?? NO_RULES)
-    : (RULE_INDEXES.byCharacterAfterNumeral.get(afterNumeral) ?? ANY_NUMERAL_RULES);
+export function getRules({ 1: numeralKey, 2: wordKey = '' }: RegExpExecArray): CompiledRule[] {
+  return numeralKey === undefined
+    ? (RULES_BY_WORD.get(wordKey) ?? [])
+    : (RULES_AFTER_NUMERAL.get(numeralKey) ?? ANY_NUMERAL_RULES);
 }

@@ -4,16 +4,23 @@ import { NOON_HOUR } from './clockValues';
 import { hasTimeMarkerBefore, isAdjacent, hasStreetNameAfter } from './context';
 import { createForwardTest } from './patterns';
 import { findRangeEnd, type RangeEnd } from './rangeEnd';
+import { insertSpan } from './spans';
 import type { WrittenTime } from './timeRange';
-import { DAY_PART, type ClockToken, type ScannedLine, type Span, type Token } from './tokens';
+import {
+  DAY_PART,
+  type ClockToken,
+  type DurationToken,
+  type ScannedLine,
+  type Span,
+  type Token,
+} from './tokens';
 
 export interface TimePhrase extends WrittenTime {
-  /** The text that leaves the title. */
+  /** The text that leaves the title, sorted by `start`. */
   spans: Span[];
 }
 
 type DayPartToken = Extract<Token, { kind: 'dayPart' | 'date' }>;
-type DurationToken = Extract<Token, { kind: 'duration' }>;
 
 const BEFORE = -1;
 const AFTER = 1;
@@ -60,11 +67,12 @@ function findDayPart(
 }
 
 /** A duration after the start, or just before it as in `for 2 hours from 3pm`. */
-function findDuration({ text, tokens }: ScannedLine, start: ClockToken): DurationToken | undefined {
-  return tokens.find((token): token is DurationToken => {
-    if (token.kind !== 'duration' || token.minutes < 1 || token.minutes > MINUTES_PER_DAY) {
-      return false;
-    }
+function findDuration(
+  { text, durationTokens }: ScannedLine,
+  start: ClockToken,
+): DurationToken | undefined {
+  return durationTokens.find((token) => {
+    if (token.minutes < 1 || token.minutes > MINUTES_PER_DAY) return false;
     if (token.start < start.start) return text.slice(token.end, start.start) === ' from ';
     return token.isMarked || isAdjacent(text, start, token) || isLineEnd(text, token.end);
   });
@@ -72,13 +80,14 @@ function findDuration({ text, tokens }: ScannedLine, start: ClockToken): Duratio
 
 /** A date that holds a day part, such as `tonight`, leaves the title with the date phrase. */
 function addDayPartSpan(spans: Span[], token: DayPartToken | null): void {
-  if (token?.kind === 'dayPart') spans.push(token);
+  if (token?.kind === 'dayPart') insertSpan(spans, token);
 }
 
 function readSingleTime(line: ScannedLine, start: ClockToken, index: number): TimePhrase {
   const dayPart = findDayPart(line, index, BEFORE) ?? findDayPart(line, index, AFTER);
   const duration = findDuration(line, start);
-  const spans: Span[] = duration ? [start, duration] : [start];
+  const spans: Span[] = [start];
+  if (duration) insertSpan(spans, duration);
   addDayPartSpan(spans, dayPart);
   return {
     start,

@@ -1,4 +1,4 @@
-/** Turns a written time into minutes, settling am or pm where the line does not say. */
+/** Turns a written time into minutes from 00:00 of the named day; they may lie outside that day. */
 import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '@/lib/domain/days';
 import { NOON_HOUR } from './clockValues';
 import { ENGLISH_CONTEXT } from './en/context';
@@ -14,13 +14,6 @@ export interface WrittenTime {
   /** 1 when the end names the day after the start, else 0. */
   endDayOffset: number;
   durationMin?: number;
-}
-
-/** Minutes count from 00:00 of the named day, so the start may lie outside that day. */
-interface TimeRange {
-  startMin: number;
-  endMin: number | null;
-  isMeridiemGuessed: boolean;
 }
 
 const HALF_DAY_MINUTES = MINUTES_PER_DAY / 2;
@@ -50,9 +43,16 @@ function getStatedMinute({ hour, minute, hourCycle }: ClockValue, dayPart?: numb
   return toMinutes(hour, minute) + (isAfterMidnight ? MINUTES_PER_DAY : 0);
 }
 
-/** When only the end says am or pm: the last such clock time before it. */
-function deriveStartFromEnd({ start, end, endDayPart }: WrittenTime): number | null {
-  if (!end || (end.hourCycle === 'h24' && endDayPart === undefined)) return null;
+/** Null when am or pm is open. If only `end` states it: the last such clock time before `end`. */
+export function findStatedStart({
+  start,
+  startDayPart,
+  end,
+  endDayPart,
+}: WrittenTime): number | null {
+  const statedMin = getStatedMinute(start, startDayPart);
+  if (statedMin !== null || !end) return statedMin;
+  if (end.hourCycle === 'h24' && endDayPart === undefined) return null;
   const endMin = getStatedMinute(end, endDayPart);
   if (endMin === null) return null;
   const clockMin = toMinutes(start.hour, start.minute);
@@ -60,21 +60,27 @@ function deriveStartFromEnd({ start, end, endDayPart }: WrittenTime): number | n
   return startMin < 0 ? startMin + MINUTES_PER_DAY : startMin;
 }
 
-function isProbablyPm(hour: number, foldedTitle: string): boolean {
+function isProbablyPm(hour: number, getFoldedTitle: () => string): boolean {
   if (hour === NOON_HOUR || hour < FIRST_MORNING_WORD_HOUR) return true;
+  const foldedTitle = getFoldedTitle();
   return hour < FIRST_AM_HOUR ? !MORNING_WORD.test(foldedTitle) : EVENING_WORD.test(foldedTitle);
 }
 
-function guessStart({ start, end }: WrittenTime, foldedTitle: string): number {
+export function guessStart(
+  { start, end }: WrittenTime,
+  getFoldedTitle: () => string,
+  flipMeridiem: boolean,
+): number {
   const amMin = toMinutes(start.hour % NOON_HOUR, start.minute);
   const pmMin = amMin + HALF_DAY_MINUTES;
   // `7:30-16:00` is a day shift, not twenty hours from the evening.
   const endsBeforePm = end && end.hour > NOON_HOUR && toMinutes(end.hour, end.minute) <= pmMin;
-  return !endsBeforePm && isProbablyPm(start.hour, foldedTitle) ? pmMin : amMin;
+  const isPm = !endsBeforePm && isProbablyPm(start.hour, getFoldedTitle);
+  return ((isPm ? pmMin : amMin) + (flipMeridiem ? HALF_DAY_MINUTES : 0)) % MINUTES_PER_DAY;
 }
 
 /** The first such clock time after the start. */
-function findEnd(time: WrittenTime, startMin: number): number | null {
+export function findEnd(time: WrittenTime, startMin: number): number | null {
   const { end, endDayPart, endDayOffset, durationMin } = time;
   if (!end) return durationMin === undefined ? null : startMin + durationMin;
   const earliestMin = Math.max(startMin + 1, endDayOffset * MINUTES_PER_DAY);
@@ -82,15 +88,4 @@ function findEnd(time: WrittenTime, startMin: number): number | null {
   return statedMin === null
     ? findNextOccurrence(toMinutes(end.hour, end.minute), HALF_DAY_MINUTES, earliestMin)
     : findNextOccurrence(statedMin, MINUTES_PER_DAY, earliestMin);
-}
-
-export function resolveTimeRange(
-  time: WrittenTime,
-  foldedTitle: string,
-  flipMeridiem: boolean,
-): TimeRange {
-  const statedMin = getStatedMinute(time.start, time.startDayPart) ?? deriveStartFromEnd(time);
-  const flipMin = flipMeridiem ? HALF_DAY_MINUTES : 0;
-  const startMin = statedMin ?? (guessStart(time, foldedTitle) + flipMin) % MINUTES_PER_DAY;
-  return { startMin, endMin: findEnd(time, startMin), isMeridiemGuessed: statedMin === null };
 }

@@ -31,10 +31,6 @@ function includeAttachingWords(text: string, { start, end }: Span): Span {
   return { start: skipLeadingWords(text, start), end: skipTrailingWords(text, end) };
 }
 
-function compareStarts(first: Span, second: Span): number {
-  return first.start - second.start;
-}
-
 /** Merges the spans that overlap or that only separators divide. */
 function mergeSpans(text: string, sortedSpans: Span[]): Span[] {
   const mergedSpans: Span[] = [];
@@ -70,10 +66,11 @@ function includePunctuation(text: string, span: Span): Span {
 
 /** Widens the spans over the punctuation that their removal would leave dangling. */
 function includeDanglingPunctuation(text: string, sortedSpans: Span[]): Span[] {
+  const phraseSpans = sortedSpans.map((span) => includeAttachingWords(text, span));
   // The empty spans at both edges take the punctuation there with them.
   const spans = [
     { start: 0, end: 0 },
-    ...mergeSpans(text, sortedSpans).map((span) => includeBrackets(text, span)),
+    ...mergeSpans(text, phraseSpans).map((span) => includeBrackets(text, span)),
     { start: text.length, end: text.length },
   ];
   return mergeSpans(text, spans).map((span) => includePunctuation(text, span));
@@ -85,25 +82,46 @@ function appendWords(title: string, words: string): string {
   return needsSpace ? `${title} ${words}` : title + words;
 }
 
-function removeSpans(typedText: string, sortedSpans: Span[]): string {
+type GapReader = (line: ScannedLine, start: number, end: number) => string;
+
+function readGap({ typedText }: ScannedLine, start: number, end: number): string {
+  return typedText.slice(start, end);
+}
+
+function readGapWithoutAttachingWords(
+  { text, typedText }: ScannedLine,
+  start: number,
+  end: number,
+): string {
+  return typedText.slice(
+    start > 0 ? skipTrailingWords(text, start) : start,
+    end < text.length ? skipLeadingWords(text, end) : end,
+  );
+}
+
+/** Joins the gaps: the text before, between and after `sortedSpans`. */
+function joinGaps(line: ScannedLine, sortedSpans: Span[], read: GapReader): string {
+  const { text } = line;
   let title = '';
-  let keptFrom = 0;
-  for (let index = 0; index <= sortedSpans.length; index++) {
+  let start = 0;
+  for (let index = 0; start < text.length; index++) {
     const span = sortedSpans[index];
-    const words = span?.start === keptFrom ? '' : typedText.slice(keptFrom, span?.start).trim();
+    const end = span ? span.start : text.length;
+    const isBlank = end <= start || (end === start + 1 && text[start] === ' ');
+    const words = isBlank ? '' : read(line, start, end).trim();
     if (words) title = title ? appendWords(title, words) : words;
-    if (span) keptFrom = Math.max(keptFrom, span.end);
+    if (!span) break;
+    if (span.end > start) start = span.end;
   }
   return title;
 }
 
 /** If nothing was read, or nothing is left, the line itself is the title. */
-export function buildTitle({ text, typedText }: ScannedLine, readSpans: Span[]): string {
-  if (readSpans.length === 0) return typedText;
-  const spans = readSpans.map((span) => includeAttachingWords(text, span)).sort(compareStarts);
-  const words = removeSpans(typedText, spans);
+export function buildTitle(line: ScannedLine, sortedSpans: Span[]): string {
+  if (sortedSpans.length === 0) return line.typedText;
+  const words = joinGaps(line, sortedSpans, readGapWithoutAttachingWords);
   const title = PUNCTUATION.test(words)
-    ? removeSpans(typedText, includeDanglingPunctuation(text, spans))
+    ? joinGaps(line, includeDanglingPunctuation(line.text, sortedSpans), readGap)
     : words;
-  return title || typedText;
+  return title || line.typedText;
 }

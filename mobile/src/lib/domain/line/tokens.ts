@@ -64,10 +64,12 @@ type TokenValue = DateValue | ClockValue | DayPartValue | DurationValue | Offset
 export type Token = TokenValue & Span;
 export type DateToken = DateValue & Span;
 export type ClockToken = ClockValue & Span;
+export type DurationToken = DurationValue & Span;
+export type OffsetToken = OffsetValue & Span;
 
 /** The scanner tries `pattern` only where `firstWords` or `afterNumeral` allows it to start. */
 export interface Rule {
-  /** The words that a match can start with. */
+  /** The words that a match can start with. Korean phrases are listed in each spacing. */
   firstWords?: string[];
   /** For a match that starts with a numeral, the words or signs that can follow the numeral. */
   afterNumeral?: string[];
@@ -96,6 +98,10 @@ export interface ScannedLine {
   /** The folded line, index for index. */
   text: string;
   tokens: Token[];
+  /** Subsets of `tokens`: the dates, the durations and the first offset. */
+  dateTokens: DateToken[];
+  durationTokens: DurationToken[];
+  offsetToken: OffsetToken | null;
   now: number;
   today: DayKey;
   defaultDate: DayKey;

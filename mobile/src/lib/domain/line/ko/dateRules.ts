@@ -13,6 +13,7 @@ import {
   anyOf,
   anyWord,
   combineWords,
+  DIGITS,
   listWords,
   readNumber,
   regex,
@@ -64,8 +65,14 @@ const DAY_COUNT_SUFFIX = anyOf(
   regex`(?<=\b1일) ?1(?!시)[가-힣]`,
 );
 
+/** A one-syllable number joined to 일, 년 or 개월 is omitted: `네일` and `한일` are other words. */
+function listCountedUnits(units: string[]): string[] {
+  return combineWords(NATIVE_NUMBERS.words, units).filter((word) => !/^.[일년개]/.test(word));
+}
+
 function readWeekdayLabel({ 1: weekday }: RegExpExecArray, today: DayKey): DateValue {
-  return { ...readWeekday(today, readNumber(weekday, WEEKDAYS)), form: 'weekdayLabel' };
+  const { date } = readWeekday(today, readNumber(weekday, WEEKDAYS));
+  return { kind: 'date', date, form: 'weekdayLabel' };
 }
 
 export const KOREAN_DATE_RULES: Rule[] = [
@@ -116,7 +123,7 @@ export const KOREAN_DATE_RULES: Rule[] = [
   },
   {
     // The 화 of `1/12 화 3시`
-    firstWords: WEEKDAYS.words.map((weekday) => `${weekday} `),
+    firstWords: combineWords(WEEKDAYS.words, [...DIGITS, '오전', '오후']),
     pattern: regex`(?<=(?:/\d{1,2}|\d일) )${WEEKDAY}(?= \d{1,2}[시:]| 오[전후])`,
     read: readWeekdayLabel,
   },
@@ -151,7 +158,7 @@ export const KOREAN_DATE_RULES: Rule[] = [
   },
   {
     // 3일 후, 두 주 뒤
-    firstWords: combineWords(NATIVE_NUMBERS.words, ['주']),
+    firstWords: listCountedUnits(DAY_UNITS.words),
     afterNumeral: DAY_UNITS.words,
     pattern: `${COUNT}(${DAY_UNITS.pattern})${LATER}`,
     read: ({ 1: count, 2: unit }, today) =>
@@ -165,7 +172,7 @@ export const KOREAN_DATE_RULES: Rule[] = [
   },
   {
     // 한 달 뒤
-    firstWords: combineWords(NATIVE_NUMBERS.words, ['달']),
+    firstWords: listCountedUnits(MONTH_UNITS.words),
     afterNumeral: MONTH_UNITS.words,
     pattern: `${COUNT}(${MONTH_UNITS.pattern})${LATER}`,
     read: ({ 1: count, 2: unit }, today) =>

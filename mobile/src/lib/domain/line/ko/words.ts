@@ -1,7 +1,6 @@
 /** The Korean words for dates and times. */
-import { DAYS_PER_WEEK } from '@/lib/domain/days';
+import { DAYS_PER_WEEK, MONTHS_PER_YEAR } from '@/lib/domain/days';
 import { MIDNIGHT_HOUR, NOON_HOUR } from '@/lib/domain/line/clockValues';
-import { MONTHS_PER_YEAR } from '@/lib/domain/line/dateValues';
 import { defineLexicon } from '@/lib/domain/line/patterns';
 import { DAY_PART } from '@/lib/domain/line/tokens';
 
