@@ -33,7 +33,7 @@ export const settings = {
   },
   licenses: {
     title: 'Licences',
-    libraries: 'Open-source libraries',
+    libraries: 'Open source',
     holidayData: 'Holiday data',
     holidayCredit:
       'Holidays outside Korea are adapted from date-holidays (github.com/commenthol/date-holidays) and are shared under the same licence, CC BY-SA 4.0.',

@@ -54,10 +54,10 @@ export const backup: Translation<typeof english> = {
       '압축을 풀지 못했어요. 파일 크기의 두 배쯤 남은 공간이 필요해요. 공간을 비우고 다시 시도해 주세요.',
     pickAgain: '파일 다시 고르기',
     doneTitle: '기록을 되찾았어요',
-    doneBody: '백업에 담긴 기록과 설정을 이 휴대폰으로 모두 가져왔어요.',
+    doneBody: '백업에 담긴 기록과 설정을 이 휴대폰에 모두 복원했어요.',
     roomsPaused:
       '공유는 잠시 멈췄어요. 다시 공유하려면 함께 보기에서 방마다 보낼 내용을 확인해 주세요.',
-    contents: '가져온 기록',
+    contents: '복원한 기록',
     openToday: '오늘로 가기',
   },
   review: {

@@ -26,7 +26,7 @@ export const settings: Translation<typeof english> = {
       },
       ai: {
         title: '내 AI 키',
-        body: '완료한 일정의 제목과 시간, 기록 개수를 내가 고른 AI 서비스로 보내요. 사진과 메모는 보내지 않아요.',
+        body: '마친 일의 제목과 시간, 기록 개수를 내가 고른 AI 서비스로 보내요. 사진과 메모는 보내지 않아요.',
       },
       backup: {
         title: '내보낸 백업',
