@@ -1,5 +1,6 @@
 /** Inputs and the ruled rows that hold them. */
 export { CheckboxMark } from './CheckboxMark';
+export { ChoiceGrid } from './ChoiceGrid';
 export { ChoiceRow } from './ChoiceRow';
 export { FieldError } from './FieldError';
 export { FormRow } from './FormRow';

@@ -1,11 +1,10 @@
 /** The Settings row for the hour from which Today offers to close the day. */
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FormRow } from '@/components/form';
+import { ChoiceGrid, FormRow } from '@/components/form';
 import { AppText, Sheet } from '@/components/ui';
 import { useSettings, useUpdateSettings } from '@/hooks/useSettings';
 import { formatClockTime, MINUTES_PER_DAY, MINUTES_PER_HOUR } from '@/lib/domain/days';
-import { ChoiceGrid } from './ChoiceGrid';
 
 const HOUR_OPTIONS = Array.from({ length: MINUTES_PER_DAY / MINUTES_PER_HOUR }, (_, hour) => ({
   value: hour,

@@ -1,11 +1,21 @@
 /** Chooses one of many short options, laid out in four columns. */
 import { StyleSheet, View } from 'react-native';
-import type { ChoiceProps } from '@/components/form/choice';
 import { AppText, Touchable } from '@/components/ui';
 import { MAX_COMPACT_FONT_SCALE, Radii, Sizes, Spacing } from '@/constants/Layout';
 import { useTheme } from '@/contexts/ThemeContext';
+import type { ChoiceProps } from './choice';
 
-export function ChoiceGrid<Value>({ label, options, value, onChange }: ChoiceProps<Value>) {
+interface ChoiceGridProps<Value> extends ChoiceProps<Value> {
+  /** `accessibleName` replaces an abbreviated `label` for screen readers. */
+  options: readonly {
+    value: Value;
+    label: string;
+    accessibleName?: string;
+    isDisabled?: boolean;
+  }[];
+}
+
+export function ChoiceGrid<Value>({ label, options, value, onChange }: ChoiceGridProps<Value>) {
   const { colors } = useTheme();
   const selectedStyle = { backgroundColor: colors.wash, borderColor: colors.ink };
   return (
@@ -15,6 +25,8 @@ export function ChoiceGrid<Value>({ label, options, value, onChange }: ChoicePro
           <Touchable
             role="radio"
             aria-checked={option.value === value}
+            aria-label={option.accessibleName}
+            disabled={option.isDisabled}
             onPress={() => onChange(option.value)}
             style={[
               styles.option,
@@ -22,7 +34,13 @@ export function ChoiceGrid<Value>({ label, options, value, onChange }: ChoicePro
               option.value === value && selectedStyle,
             ]}
           >
-            <AppText maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>{option.label}</AppText>
+            <AppText
+              variant="excerpt"
+              color={option.isDisabled ? 'rule' : 'ink'}
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            >
+              {option.label}
+            </AppText>
           </Touchable>
         </View>
       ))}
