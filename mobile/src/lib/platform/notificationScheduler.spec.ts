@@ -2,6 +2,7 @@ import * as Notifications from 'expo-notifications';
 import { createMemoryStore } from '@/test/doubles/keyValueStores';
 import { createNotificationScheduler } from './notificationScheduler';
 
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 jest.mock('expo-notifications');
 
 const ALARM = {
