@@ -1,4 +1,5 @@
 /** What Today offers for closing today and yesterday, and today's summary once it is saved. */
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Spacing } from '@/constants/Layout';
@@ -12,8 +13,27 @@ import { CloseDayCard } from './CloseDayCard';
 import { CloseDayLink } from './CloseDayLink';
 import { SavedSummaryCard } from './SavedSummaryCard';
 
-export function CloseDayPrompt({ today }: { today: DayKey }) {
+interface CloseDayLinksProps {
+  today: DayKey;
+  hasTodayLink: boolean;
+  hasYesterdayLink: boolean;
+}
+
+/** Memoised, because each tick changes today's summary page and renders the prompt again. */
+const CloseDayLinks = memo(function CloseDayLinks(props: CloseDayLinksProps) {
+  const { today, hasTodayLink, hasYesterdayLink } = props;
   const { t } = useTranslation();
+  return (
+    <View style={styles.links}>
+      {hasTodayLink && <CloseDayLink date={today} label={t('summary.close.today.title')} />}
+      {hasYesterdayLink && (
+        <CloseDayLink date={addDays(today, -1)} label={t('summary.close.yesterday.title')} />
+      )}
+    </View>
+  );
+});
+
+export function CloseDayPrompt({ today }: { today: DayKey }) {
   const { summaryHour } = useSettings();
   const dueDay = useClockValue((now) => getDayDueForClosing(now, summaryHour));
   const todayPage = useSummaryPage(today).data;
@@ -25,14 +45,13 @@ export function CloseDayPrompt({ today }: { today: DayKey }) {
     <>
       {dueDay && !duePage.saved && <CloseDayCard day={dueDay} page={duePage} />}
       {todayPage.saved && <SavedSummaryCard summary={todayPage.saved} />}
-      <View style={styles.links}>
-        {dueDay !== 'today' && !todayPage.saved && (
-          <CloseDayLink date={today} label={t('summary.close.today.title')} />
-        )}
-        {dueDay !== 'yesterday' && !yesterdayPage.saved && hasSources(yesterdayPage.records) && (
-          <CloseDayLink date={yesterdayPage.period} label={t('summary.close.yesterday.title')} />
-        )}
-      </View>
+      <CloseDayLinks
+        today={today}
+        hasTodayLink={dueDay !== 'today' && !todayPage.saved}
+        hasYesterdayLink={
+          dueDay !== 'yesterday' && !yesterdayPage.saved && hasSources(yesterdayPage.records)
+        }
+      />
     </>
   );
 }
