@@ -9,7 +9,9 @@ export function configureHttp(app: NestExpressApplication, settings: SettingsSer
   app.set('trust proxy', settings.get('TRUST_PROXY', { infer: true }));
   // Rooms have their own ETag; Express would hash each response body.
   app.set('etag', false);
-  app.use(helmet());
+  // The relay serves no page, so its content policy allows nothing.
+  const directives = { defaultSrc: ["'none'"] };
+  app.use(helmet({ contentSecurityPolicy: { useDefaults: false, directives } }));
 
   const origins = settings.get('CORS_ORIGINS', { infer: true });
   if (origins.length > 0) {
