@@ -9,11 +9,10 @@ import {
   getMonthRange,
   MAX_YEAR,
   MIN_YEAR,
+  MONTHS_PER_YEAR,
   splitDayKey,
   type MonthKey,
 } from '@/lib/domain/days';
-
-const MONTHS_PER_YEAR = 12;
 
 interface MonthPickerSheetProps {
   title: string;

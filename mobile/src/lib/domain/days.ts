@@ -25,6 +25,7 @@ export const MONDAY = 1;
 
 export const MIN_YEAR = 1900;
 export const MAX_YEAR = 2199;
+export const LAST_DAY: DayKey = `${MAX_YEAR}-12-31`;
 
 const MIN_DAYS_PER_MONTH = 28;
 const DAY_KEY_PATTERN = /^\d{4}-\d{2}-\d{2}$/;

@@ -6,7 +6,7 @@ import { listPhotos } from '@/lib/db/photoStore';
 import { listRecordedDays } from '@/lib/db/recordQueries';
 import { searchRecords } from '@/lib/db/searchQueries';
 import { listSummaries } from '@/lib/db/summaryStore';
-import { MAX_YEAR, type DayKey, type DayRange } from '@/lib/domain/days';
+import { LAST_DAY, type DayKey, type DayRange } from '@/lib/domain/days';
 import { buildDayPreview, type DayPreview } from '@/lib/domain/diary/dayPreview';
 import { toSearchTerm } from '@/lib/domain/diary/excerpt';
 import { assertMaxLength, MAX_SEARCH_LENGTH } from '@/lib/domain/diary/limits';
@@ -16,7 +16,6 @@ import type { ServiceContext } from '@/lib/services/context';
 
 const DAYS_PER_PAGE = 28;
 const HITS_PER_PAGE = 25;
-const LAST_DAY = `${MAX_YEAR}-12-31`;
 
 interface DayPage {
   /** Newest first. */

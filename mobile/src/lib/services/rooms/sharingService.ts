@@ -4,7 +4,7 @@ import type { Session } from '@/lib/db/database';
 import { findEntry, listEntries, updateEntry } from '@/lib/db/entryStore';
 import { saveMembers } from '@/lib/db/roomMemberStore';
 import { findRoom, listRooms, requireRoom, updateRoom } from '@/lib/db/roomStore';
-import { buildDayKey, MAX_YEAR } from '@/lib/domain/days';
+import { LAST_DAY } from '@/lib/domain/days';
 import type { Room, RoomStatus } from '@/lib/domain/rooms/room';
 import { getSharePeriod } from '@/lib/domain/rooms/share';
 import { listRecipients } from '@/lib/domain/rooms/shareNotice';
@@ -19,7 +19,6 @@ import type { JoinService } from './joinService';
 import { storeDraft } from './membershipService';
 import type { RoomContext } from './roomContext';
 
-const LAST_DAY = buildDayKey(MAX_YEAR, 12, 31);
 const CONFIRMABLE_STATUSES: readonly RoomStatus[] = ['draft', 'active', 'paused'];
 const CONFIRM_TOPICS = ['rooms', 'roomMembers', 'entries', 'busyHours'] as const;
 
